@@ -1,0 +1,13 @@
+import milestoneData from './data/milestones.json';
+import { getById } from './get-by-id';
+
+interface MilestoneMessage {
+  id: string;
+  title: string;
+  message: string;
+}
+
+/** `id` is `<kind>-<threshold>`, such as `clean_days-30`. */
+export function getMilestoneMessage(id: string): MilestoneMessage {
+  return getById(milestoneData, id, 'milestone');
+}

@@ -1,0 +1,8 @@
+import valueData from './data/values.json';
+
+interface Value {
+  label: string;
+  description: string;
+}
+
+export const values: readonly Value[] = valueData;
