@@ -1,0 +1,11 @@
+// Metro resolves an imported asset to its module ID.
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp3' {
+  const assetId: number;
+  export default assetId;
+}
