@@ -1,0 +1,10 @@
+import type { Store } from '../store';
+import { writeDeviceSettings } from '../write-records';
+
+export function setRegion(store: Store, regionCode: string): void {
+  writeDeviceSettings(store, { regionCode });
+}
+
+export function setAppLockEnabled(store: Store, isAppLockEnabled: boolean): void {
+  writeDeviceSettings(store, { isAppLockEnabled });
+}
