@@ -13,19 +13,33 @@ import {
   sessionProgressSchema,
   type UserRecords,
 } from '../domain/records';
+import {
+  checkAssessmentResult,
+  checkChallenge,
+  checkGoal,
+  checkProfile,
+  checkSessionProgress,
+  checkUniqueField,
+} from './consistency-checks';
 
 /**
  * The list of collections, which drives load, write, export and import. One schema serves all
  * four, so whatever was saved can be restored. The two that grow daily are compiled for speed.
  */
 export const COLLECTION_SCHEMAS = {
-  profile: profileSchema,
-  sessionProgress: z.array(sessionProgressSchema),
-  practiceLogs: z.compile(z.array(practiceLogSchema)),
-  assessmentResults: z.array(assessmentResultSchema),
-  moodEntries: z.compile(z.array(moodEntrySchema)),
-  challenges: z.array(challengeSchema),
-  goals: z.array(goalSchema),
+  profile: profileSchema.superRefine(checkProfile),
+  sessionProgress: z
+    .array(sessionProgressSchema.superRefine(checkSessionProgress))
+    .superRefine(checkUniqueField('sessionId')),
+  practiceLogs: z.compile(z.array(practiceLogSchema).superRefine(checkUniqueField('id'))),
+  assessmentResults: z
+    .array(assessmentResultSchema.superRefine(checkAssessmentResult))
+    .superRefine(checkUniqueField('id')),
+  moodEntries: z.compile(z.array(moodEntrySchema).superRefine(checkUniqueField('date'))),
+  challenges: z
+    .array(challengeSchema.superRefine(checkChallenge))
+    .superRefine(checkUniqueField('id')),
+  goals: z.array(goalSchema.superRefine(checkGoal)).superRefine(checkUniqueField('id')),
   milestones: z.array(milestoneSchema),
   personalValues: personalValuesSchema.default(() => []),
   safetyPlan: safetyPlanSchema.optional(),

@@ -1,5 +1,6 @@
 import { proxy } from 'valtio';
 
+import { getDateOfTimestamp } from '../domain/dates';
 import type { Services } from '../services/services';
 import { StorageOpenError } from '../services/storage';
 import { createEmptyRecords } from './collections';
@@ -19,7 +20,7 @@ function createEmptyState(services: Services): StoreState {
     ...createEmptyRecords(),
     drafts: { moodsByDate: {} },
     deviceSettings: {},
-    currentDate: services.clock.getTimestamp().slice(0, 'YYYY-MM-DD'.length),
+    currentDate: getDateOfTimestamp(services.clock.getTimestamp()),
     unreadableValueCount: 0,
     isCelebrationDeferred: false,
   });

@@ -15,7 +15,12 @@ import {
   type MonthlyCollectionName,
   type MonthlyRecord,
 } from './monthly-collections';
-import { DEVICE_SETTINGS_KEY, DRAFTS_KEY, getCollectionKey, getMonthKey } from './storage-keys';
+import {
+  DEVICE_SETTINGS_KEY,
+  DRAFTS_KEY,
+  getCollectionStorageKey,
+  getMonthStorageKey,
+} from './storage-keys';
 import { updateState, type Store } from './store';
 
 const storedDraftsSchema = draftsSchema.extend({ generation: z.int() });
@@ -37,7 +42,7 @@ function readMonths(
   name: MonthlyCollectionName,
   schemaVersion: number,
 ): ByMonth<MonthlyRecord> {
-  const prefix = getMonthKey(store.generation, name, '');
+  const prefix = getMonthStorageKey(store.generation, name, '');
   const months: ByMonth<MonthlyRecord> = {};
   for (const key of store.storage.getAllKeys()) {
     if (!key.startsWith(prefix)) continue;
@@ -52,7 +57,7 @@ function readMonths(
 
 function readCollection(store: Store, name: CollectionName, schemaVersion: number): unknown {
   if (isMonthlyCollection(name)) return readMonths(store, name, schemaVersion);
-  return readValue(store, getCollectionKey(store.generation, name), (value) =>
+  return readValue(store, getCollectionStorageKey(store.generation, name), (value) =>
     COLLECTION_SCHEMAS[name].parse(migrateCollection(name, value, schemaVersion)),
   );
 }

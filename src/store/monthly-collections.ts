@@ -1,3 +1,4 @@
+import { getMonthKey } from '../domain/dates';
 import type { ByMonth, MoodEntry, PracticeLog } from '../domain/records';
 import { COLLECTION_SCHEMAS, type CollectionName } from './collections';
 
@@ -15,7 +16,7 @@ function getSortKey(record: MonthlyRecord): string {
 }
 
 function getRecordMonth(record: MonthlyRecord): string {
-  return getSortKey(record).slice(0, 'YYYY-MM'.length);
+  return getMonthKey(getSortKey(record));
 }
 
 export function sortRecords<T extends MonthlyRecord>(records: T[]): T[] {

@@ -7,8 +7,8 @@ import { runWrite } from './run-write';
 import {
   DRAFTS_KEY,
   filterObsoleteKeys,
-  getCollectionKey,
-  getMonthKey,
+  getCollectionStorageKey,
+  getMonthStorageKey,
   METADATA_KEY,
 } from './storage-keys';
 import { updateState, type Store } from './store';
@@ -24,10 +24,10 @@ function writeGeneration({ storage }: Store, generation: number, records: UserRe
   for (const name of COLLECTION_NAMES) {
     if (isMonthlyCollection(name)) {
       for (const [month, monthRecords] of Object.entries(records[name])) {
-        storage.set(getMonthKey(generation, name, month), JSON.stringify(monthRecords));
+        storage.set(getMonthStorageKey(generation, name, month), JSON.stringify(monthRecords));
       }
     } else if (records[name]) {
-      storage.set(getCollectionKey(generation, name), JSON.stringify(records[name]));
+      storage.set(getCollectionStorageKey(generation, name), JSON.stringify(records[name]));
     }
   }
 }

@@ -3,12 +3,12 @@ export const DRAFTS_KEY = 'drafts';
 export const DEVICE_SETTINGS_KEY = 'deviceSettings';
 export const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
-export function getCollectionKey(generation: number, name: string): string {
+export function getCollectionStorageKey(generation: number, name: string): string {
   return `${generation}/${name}`;
 }
 
-export function getMonthKey(generation: number, name: string, month: string): string {
-  return `${getCollectionKey(generation, name)}/${month}`;
+export function getMonthStorageKey(generation: number, name: string, month: string): string {
+  return `${getCollectionStorageKey(generation, name)}/${month}`;
 }
 
 /** Returns `undefined` for a key that belongs to no generation, such as `metadata`. */

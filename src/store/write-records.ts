@@ -14,7 +14,12 @@ import {
   type MonthlyRecord,
 } from './monthly-collections';
 import { runWrite } from './run-write';
-import { DEVICE_SETTINGS_KEY, DRAFTS_KEY, getCollectionKey, getMonthKey } from './storage-keys';
+import {
+  DEVICE_SETTINGS_KEY,
+  DRAFTS_KEY,
+  getCollectionStorageKey,
+  getMonthStorageKey,
+} from './storage-keys';
 import { updateState, type Store } from './store';
 
 // Each function validates, writes one key and then changes state, or throws `StorageWriteError`.
@@ -24,7 +29,7 @@ export function writeCollection<Name extends Exclude<CollectionName, MonthlyColl
   name: Name,
   value: UserRecords[Name],
 ): void {
-  const key = getCollectionKey(store.generation, name);
+  const key = getCollectionStorageKey(store.generation, name);
   runWrite(store, key, () => {
     const validValue = COLLECTION_SCHEMAS[name].parse(value);
     if (validValue) store.storage.set(key, JSON.stringify(validValue));
@@ -40,7 +45,7 @@ export function writeMonth<Name extends MonthlyCollectionName>(
   month: string,
   records: UserRecords[Name][string],
 ): void {
-  const key = getMonthKey(store.generation, name, month);
+  const key = getMonthStorageKey(store.generation, name, month);
   runWrite(store, key, () => {
     const validRecords = sortRecords(parseMonth(name, month, records));
     if (validRecords.length > 0) store.storage.set(key, JSON.stringify(validRecords));
