@@ -109,6 +109,8 @@ const moodDraftSchema = z.object({
   rating: ratingSchema.optional(),
   tags: z.array(z.string()),
   note: z.string(),
+  /** The `updatedAt` of the entry that the draft edits; absent for a new entry. */
+  entryUpdatedAt: timestampSchema.optional(),
 });
 
 export const draftsSchema = z.object({ moodsByDate: z.record(dateSchema, moodDraftSchema) });
