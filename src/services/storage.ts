@@ -2,6 +2,7 @@ export interface KeyValueStorage {
   getString(key: string): string | undefined;
   /** Throws when `value` was not stored. */
   set(key: string, value: string): void;
+  /** Throws when `key` is still present. */
   remove(key: string): void;
   getAllKeys(): string[];
 }

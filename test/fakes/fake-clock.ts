@@ -1,4 +1,4 @@
-import { formatTimestamp, getUtcOffsetMs } from '../../src/services/format-timestamp';
+import { formatTimestamp, parseLocalTime } from '../../src/services/local-time';
 import type { Clock } from '../../src/services/services';
 
 const MS_PER_DAY = 86_400_000;
@@ -19,44 +19,30 @@ export interface FakeClock extends Clock {
   setTimeZone(timeZone: string): void;
 }
 
-function convertLocalToEpochMs(localMs: number, timeZone: string): number {
-  const estimatedEpochMs = localMs - getUtcOffsetMs(localMs, timeZone);
-  return localMs - getUtcOffsetMs(estimatedEpochMs, timeZone);
-}
-
 export function createFakeClock(initialLocalTime: string, initialTimeZone: string): FakeClock {
   let timeZone = initialTimeZone;
-  let epochMs: number;
-  let timestamp: string;
-
-  function setEpochMs(value: number): void {
-    epochMs = value;
-    timestamp = formatTimestamp(epochMs, timeZone);
-  }
+  let timestamp = formatTimestamp(parseLocalTime(initialLocalTime, timeZone), timeZone);
 
   function setTime(localTime: string): void {
-    const localMs = Date.parse(`${localTime}Z`);
-    if (Number.isNaN(localMs)) {
-      throw new RangeError(`localTime must be YYYY-MM-DDTHH:mm without offset, got ${localTime}`);
-    }
-    setEpochMs(convertLocalToEpochMs(localMs, timeZone));
+    timestamp = formatTimestamp(parseLocalTime(localTime, timeZone), timeZone);
   }
 
-  setTime(initialLocalTime);
+  function addCalendarDays(days: number): void {
+    const date = new Date(Date.parse(timestamp.slice(0, 10)) + days * MS_PER_DAY);
+    setTime(date.toISOString().slice(0, 10) + timestamp.slice(10, 23));
+  }
 
   return {
     getTimestamp: () => timestamp,
     setTime,
     advance({ days = 0, hours = 0, minutes = 0, seconds = 0 }) {
-      if (days !== 0) {
-        const localMs = epochMs + getUtcOffsetMs(epochMs, timeZone);
-        epochMs = convertLocalToEpochMs(localMs + days * MS_PER_DAY, timeZone);
-      }
-      setEpochMs(epochMs + ((hours * 60 + minutes) * 60 + seconds) * 1000);
+      if (days !== 0) addCalendarDays(days);
+      const elapsedMs = ((hours * 60 + minutes) * 60 + seconds) * 1000;
+      timestamp = formatTimestamp(Date.parse(timestamp) + elapsedMs, timeZone);
     },
     setTimeZone(value) {
       timeZone = value;
-      setEpochMs(epochMs);
+      timestamp = formatTimestamp(Date.parse(timestamp), timeZone);
     },
   };
 }
