@@ -1,5 +1,6 @@
 import type { CollectionName } from './collections';
 
+/** `truncated` covers any export that is cut short or damaged outside its records. */
 export type BackupFailure =
   'too_large' | 'read_failed' | 'truncated' | 'wrong_format' | 'newer_version' | 'invalid_record';
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { flattenMonths } from '../domain/by-month';
 import type { UserRecords } from '../domain/records';
-import { BackupError } from './backup-error';
+import { BackupError, type BackupFailure } from './backup-error';
 import {
   COLLECTION_NAMES,
   COLLECTION_SCHEMAS,
@@ -14,7 +15,11 @@ import { UNREADABLE_KEY_PREFIX } from './storage-keys';
 
 const FORMAT = 'recovery-wellbeing';
 
-const versionSchema = z.looseObject({ format: z.literal(FORMAT), schemaVersion: z.int().min(1) });
+/** Matches text that starts like a JSON object, or that ends before the first key. */
+const JSON_OBJECT_START = /^(\{\s*"|\{?$)/;
+
+const formatSchema = z.looseObject({ format: z.literal(FORMAT) });
+const versionSchema = z.object({ schemaVersion: z.int().min(1) });
 
 const headerSchema = z.object({
   exportedAt: z.iso.datetime({ offset: true }),
@@ -31,7 +36,7 @@ export interface BackupContents {
 export function serializeBackup({ exportedAt, records, unreadableValues }: BackupContents): string {
   const collections = COLLECTION_NAMES.map((name) => [
     name,
-    isMonthlyCollection(name) ? Object.values(records[name]).flat() : records[name],
+    isMonthlyCollection(name) ? flattenMonths<MonthlyRecord>(records[name]) : records[name],
   ]);
   const header = { format: FORMAT, schemaVersion: SCHEMA_VERSION, exportedAt };
   const file: unknown = { ...header, ...Object.fromEntries(collections), unreadableValues };
@@ -44,14 +49,15 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch (cause) {
-    const reason = json === '' || json.startsWith('{') ? 'truncated' : 'wrong_format';
+    const isDamagedExport = JSON_OBJECT_START.test(json) || json.includes(`"${FORMAT}"`);
+    const reason = isDamagedExport ? 'truncated' : 'wrong_format';
     throw new BackupError(reason, 'file is not valid JSON', { cause });
   }
 }
 
-function parseHeader<T>(schema: z.ZodType<T>, file: unknown): T {
+function parseHeader<T>(schema: z.ZodType<T>, file: unknown, reason: BackupFailure): T {
   const { data, error } = schema.safeParse(file);
-  if (error) throw new BackupError('wrong_format', z.prettifyError(error), { cause: error });
+  if (error) throw new BackupError(reason, z.prettifyError(error), { cause: error });
   return data;
 }
 
@@ -73,14 +79,14 @@ function parseCollection(name: CollectionName, value: unknown): unknown {
 
 /** Validates the whole file and migrates it to the current version, or throws `BackupError`. */
 export function parseBackup(text: string): BackupContents {
-  const file = parseHeader(versionSchema, parseJson(text));
-  const { schemaVersion } = file;
+  const file = parseHeader(formatSchema, parseJson(text), 'wrong_format');
+  const { schemaVersion } = parseHeader(versionSchema, file, 'truncated');
   if (schemaVersion > SCHEMA_VERSION) {
     const message = `schemaVersion must be at most ${SCHEMA_VERSION}, got ${schemaVersion}`;
     throw new BackupError('newer_version', message);
   }
 
-  const header = parseHeader(headerSchema, file);
+  const header = parseHeader(headerSchema, file, 'truncated');
   const records = createEmptyRecords();
   for (const name of COLLECTION_NAMES) {
     const value = parseCollection(name, migrateCollection(name, file[name], schemaVersion));

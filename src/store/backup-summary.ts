@@ -1,4 +1,6 @@
-import type { ByMonth, UserRecords } from '../domain/records';
+import { flattenMonths } from '../domain/by-month';
+import type { UserRecords } from '../domain/records';
+import { countCompletedSessions } from '../domain/session-progress';
 
 export interface RecordSummary {
   nickname: string | undefined;
@@ -12,18 +14,13 @@ export interface RecordSummary {
   hasSafetyPlan: boolean;
 }
 
-function countRecords(months: ByMonth<unknown>): number {
-  return Object.values(months).reduce((count, records) => count + records.length, 0);
-}
-
 /** Describes a backup's records, or the current ones, before the user confirms a restore. */
 export function summarizeRecords(records: UserRecords): RecordSummary {
-  const completedSessions = records.sessionProgress.filter(({ state }) => state === 'completed');
   return {
     nickname: records.profile?.nickname,
-    moodEntryCount: countRecords(records.moodEntries),
-    completedSessionCount: completedSessions.length,
-    practiceLogCount: countRecords(records.practiceLogs),
+    moodEntryCount: flattenMonths(records.moodEntries).length,
+    completedSessionCount: countCompletedSessions(records.sessionProgress),
+    practiceLogCount: flattenMonths(records.practiceLogs).length,
     assessmentResultCount: records.assessmentResults.length,
     challengeCount: records.challenges.length,
     goalCount: records.goals.length,

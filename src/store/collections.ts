@@ -40,7 +40,7 @@ export const COLLECTION_SCHEMAS = {
     .array(challengeSchema.superRefine(checkChallenge))
     .superRefine(checkUniqueField('id')),
   goals: z.array(goalSchema.superRefine(checkGoal)).superRefine(checkUniqueField('id')),
-  milestones: z.array(milestoneSchema),
+  milestones: z.array(milestoneSchema).superRefine(checkUniqueField('id')),
   personalValues: personalValuesSchema.default(() => []),
   safetyPlan: safetyPlanSchema.optional(),
 } satisfies Record<keyof UserRecords, z.ZodType>;

@@ -9,7 +9,7 @@ import type {
   SessionProgress,
 } from '../domain/records';
 
-// Refinements for rules that span fields or records. Each issue names the field at fault.
+// Refinements for rules beyond a field's type. Each issue names the field at fault.
 
 const FIRST_MONDAY_DAY_NUMBER = getDayNumber('1970-01-05');
 
@@ -19,6 +19,10 @@ function addIssue(context: z.RefinementCtx, path: (string | number)[], message: 
 
 function hasDuplicates(values: string[]): boolean {
   return new Set(values).size < values.length;
+}
+
+function checkTitle({ title }: Challenge | Goal, context: z.RefinementCtx): void {
+  if (title.trim() === '') addIssue(context, ['title'], 'title must not be blank');
 }
 
 export function checkUniqueField<Field extends string>(
@@ -57,6 +61,7 @@ export function checkAssessmentResult(result: AssessmentResult, context: z.Refin
 }
 
 export function checkChallenge(challenge: Challenge, context: z.RefinementCtx): void {
+  checkTitle(challenge, context);
   const { weekStart, doneDates } = challenge;
   const weekStartDayNumber = getDayNumber(weekStart);
   if ((weekStartDayNumber - FIRST_MONDAY_DAY_NUMBER) % DAYS_PER_WEEK !== 0) {
@@ -70,6 +75,7 @@ export function checkChallenge(challenge: Challenge, context: z.RefinementCtx): 
 }
 
 export function checkGoal(goal: Goal, context: z.RefinementCtx): void {
+  checkTitle(goal, context);
   if (hasDuplicates(goal.steps.map((step) => step.id))) {
     addIssue(context, ['steps'], 'steps must have distinct IDs');
   }

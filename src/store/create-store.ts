@@ -52,8 +52,18 @@ function writeMigratedRecords(store: Store): void {
   ignoreWriteError(() => writeDrafts(store, drafts));
 }
 
+/** Shared files are unencrypted. They stay until launch, because the receiver may read late. */
+function deleteSharedFiles(services: Services): void {
+  try {
+    services.files.deleteCachedFiles();
+  } catch {
+    // The next launch tries again.
+  }
+}
+
 /** Opens storage and loads every record. Throws `StorageOpenError` or `NewerSchemaError`. */
 export function createStore(services: Services): Store {
+  deleteSharedFiles(services);
   const storage = services.storage.open();
   const metadata = readMetadata(storage);
   const { schemaVersion, generation } = metadata ?? inferMetadata(storage);

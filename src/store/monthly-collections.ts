@@ -1,3 +1,4 @@
+import { compareStrings } from '../domain/collections';
 import { getMonthKey } from '../domain/dates';
 import type { ByMonth, MoodEntry, PracticeLog } from '../domain/records';
 import { COLLECTION_SCHEMAS, type CollectionName } from './collections';
@@ -20,11 +21,9 @@ function getRecordMonth(record: MonthlyRecord): string {
 }
 
 export function sortRecords<T extends MonthlyRecord>(records: T[]): T[] {
-  return [...records].sort((first, second) => {
-    const firstKey = getSortKey(first);
-    const secondKey = getSortKey(second);
-    return Number(firstKey > secondKey) - Number(firstKey < secondKey);
-  });
+  return [...records].sort((first, second) =>
+    compareStrings(getSortKey(first), getSortKey(second)),
+  );
 }
 
 /** Throws unless `value` is an array of valid records that all belong to `month`. */
@@ -45,7 +44,7 @@ export function parseMonth(
 /** Returns a copy of `months` with its keys in ascending order and no empty month. */
 export function normalizeMonths<T>(months: ByMonth<T>): ByMonth<T> {
   const entries = Object.entries(months).filter(([, records]) => records.length > 0);
-  return Object.fromEntries(entries.sort(([first], [second]) => (first < second ? -1 : 1)));
+  return Object.fromEntries(entries.sort(([first], [second]) => compareStrings(first, second)));
 }
 
 export function groupByMonth(records: MonthlyRecord[]): ByMonth<MonthlyRecord> {

@@ -1,5 +1,5 @@
 import { getDateOfTimestamp } from '../../domain/dates';
-import type { Milestone } from '../../domain/records';
+import { evaluateMilestones, markCelebrated } from '../../domain/milestones';
 import type { PickedFile, ShareResult } from '../../services/services';
 import { BackupError } from '../backup-error';
 import { parseBackup, serializeBackup, type BackupContents } from '../backup-format';
@@ -10,6 +10,7 @@ import { runWrite } from '../run-write';
 import type { Store } from '../store';
 import { readUnreadableValues, updateUnreadableValueCount } from '../unreadable-values';
 import { writeDeviceSettings } from '../write-records';
+import { handleAppOpen } from './app-open';
 import { reconcileReminder, writeReminderFailure } from './reminder';
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
@@ -56,12 +57,6 @@ export async function pickBackup(store: Store): Promise<Backup | undefined> {
   return { ...contents, summary: summarizeRecords(contents.records) };
 }
 
-function clearPendingCelebrations(milestones: Milestone[]): Milestone[] {
-  return milestones.map((milestone) =>
-    milestone.isCelebrationPending ? { ...milestone, isCelebrationPending: undefined } : milestone,
-  );
-}
-
 /** Keeps them for the next export. A failure loses nothing, because the file still holds them. */
 function importUnreadableValues(store: Store, values: Record<string, string>): void {
   for (const [key, rawValue] of Object.entries(values)) {
@@ -79,11 +74,11 @@ export async function importBackup(store: Store, backup: Backup): Promise<void> 
   // A reminder task in flight would apply its result to the restored profile.
   await store.reminderQueue;
   const { records, unreadableValues } = backup;
-  replaceAllRecords(store, {
-    ...records,
-    milestones: clearPendingCelebrations(records.milestones),
-  });
+  // Milestones reached since the export count too: the old phone may have celebrated them.
+  const milestones = evaluateMilestones(records, store.services.clock.getTimestamp());
+  replaceAllRecords(store, { ...records, milestones: milestones.map(markCelebrated) });
   importUnreadableValues(store, unreadableValues);
+  handleAppOpen(store);
   ignoreWriteError(() => writeReminderFailure(store, undefined));
   await reconcileReminder(store);
 }

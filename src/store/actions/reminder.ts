@@ -1,6 +1,7 @@
 import type { DeviceSettings, Profile } from '../../domain/records';
 import type { DailyNotification } from '../../services/services';
 import { ignoreWriteError } from '../errors';
+import { requireProfile } from '../require-profile';
 import type { Store } from '../store';
 import { writeCollection, writeDeviceSettings } from '../write-records';
 
@@ -28,9 +29,7 @@ function writeProfileReminder(
   store: Store,
   changes: Pick<Profile, 'reminderEnabled' | 'reminderTime'>,
 ): void {
-  const { profile } = store.state;
-  if (!profile) throw new Error('a reminder requires a profile');
-  writeCollection(store, 'profile', { ...profile, ...changes });
+  writeCollection(store, 'profile', { ...requireProfile(store), ...changes });
 }
 
 export function writeReminderFailure(store: Store, reminderFailure: ReminderFailure): void {
