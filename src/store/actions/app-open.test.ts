@@ -53,8 +53,9 @@ describe('after any sequence of actions, date changes and failed writes', () => 
       }
     },
     tickChallenges(store, value) {
-      for (const { id } of getActive(store))
+      for (const { id } of getActive(store)) {
         setChallengeDayDone(store, id, getPastDate(store, value % 2), true);
+      }
     },
     deleteChallenge: (store, value) =>
       deleteChallenge(store, getActive(store)[value]?.id ?? 'none'),
@@ -77,8 +78,6 @@ describe('after any sequence of actions, date changes and failed writes', () => 
       recordLapse(store, { id: store.services.generateId(), choice: 'start_new_count' }),
     markMilestonesCelebrated,
     handleAppOpen,
-    advanceClock: (store, value) => store.services.clock.advance({ days: value + 1 }),
-    rewindClock: (store, value) => store.services.clock.advance({ days: -value - 1 }),
     changeTimeZone: (store, value) =>
       store.services.clock.setTimeZone(value % 2 ? 'Pacific/Kiritimati' : 'Pacific/Pago_Pago'),
   };
@@ -86,6 +85,8 @@ describe('after any sequence of actions, date changes and failed writes', () => 
   const stepArbitrary = fc.record({
     name: fc.constantFrom(...Object.keys(actions)),
     value: fc.nat(6),
+    // Three weeks only, so that the clock often returns to a week that has been rolled over.
+    dayOffset: fc.nat(20),
     failingKey: fc.oneof(
       { arbitrary: fc.constant('none'), weight: 4 },
       { arbitrary: fc.constantFrom('1/challenges', '1/milestones', '1/profile'), weight: 1 },
@@ -97,7 +98,8 @@ describe('after any sequence of actions, date changes and failed writes', () => 
       fc.array(stepArbitrary, { minLength: 20, maxLength: 60 }),
       (steps) => {
         const store = createOnboardedStore();
-        for (const { name, value, failingKey } of steps) {
+        for (const { name, value, dayOffset, failingKey } of steps) {
+          store.services.clock.setTime(`${addDays('2027-01-11', dayOffset)}T12:00`);
           store.services.storage.failWrites((key) => key === failingKey);
           try {
             actions[name](store, value);
