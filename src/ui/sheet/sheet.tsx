@@ -1,0 +1,137 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HelpContext } from '../help-button';
+import { Column } from '../layout';
+import { useGutterStyle } from '../screen/content-style';
+import { durationMs, spacing } from '../tokens';
+import { useBackButton } from '../use-back-button';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetFooter,
+  SheetHeader,
+  SheetPartsContext,
+} from './sheet-parts';
+import { useSheetRegistration } from './sheet-provider';
+
+interface SheetProps {
+  /** The accessible name, and the visible title unless the content has its own. */
+  title: string;
+  isTitleHidden?: boolean;
+  subtitle?: string;
+  footer?: ReactNode;
+  /** Replaces the help button's default, which opens Crisis. */
+  onHelp?: () => void;
+  /** The caller unmounts the sheet in response. */
+  onClose: () => void;
+  /** Rendered through a portal, so it sees no context of the screen. A text field goes last. */
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. It leaves while another screen, such as Crisis,
+ * covers its own, and then returns; so keep its state in the caller.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  const openHelp = use(HelpContext);
+  if (!isFocused) return null;
+  // BottomSheetModal is not used: it stays on screen if it is unmounted while opening.
+  return (
+    <Portal>
+      <HelpContext value={props.onHelp ?? openHelp}>
+        <OpenSheet {...props} />
+      </HelpContext>
+    </Portal>
+  );
+}
+
+function OpenSheet({
+  title,
+  isTitleHidden,
+  subtitle,
+  footer,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const gutterStyle = useGutterStyle();
+  const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const titleRef = useRef<View>(null);
+
+  function close(): void {
+    Keyboard.dismiss();
+    sheetRef.current?.close();
+  }
+
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex < 0 || !titleRef.current) return;
+    if (isTitleHidden) AccessibilityInfo.announceForAccessibility(title);
+    else AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
+  function revealTextField(): void {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
+  }
+
+  useSheetRegistration();
+  useBackButton(close);
+  // A keyboard opened by the screen below would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const parts = { title: isTitleHidden ? undefined : title, subtitle, titleRef, footer, close };
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={close}
+      exiting={FadeOut.duration(durationMs.press)}
+      style={StyleSheet.absoluteFill}
+    >
+      <SheetPartsContext value={parts}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + spacing.sm}
+          keyboardBehavior="interactive"
+          keyboardBlurBehavior="restore"
+          handleComponent={SheetHeader}
+          footerComponent={SheetFooter}
+          backgroundComponent={SheetBackground}
+          backdropComponent={SheetBackdrop}
+          onChange={focusTitle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            ref={scrollRef}
+            enableFooterMarginAdjustment
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            onLayout={revealTextField}
+            onContentSizeChange={revealTextField}
+          >
+            <Column gap="lg" style={[gutterStyle, styles.content]}>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetPartsContext>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingVertical: spacing.sm } });
