@@ -63,6 +63,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['types/**'], rules: { '@typescript-eslint/no-empty-object-type': 'off' } },
   { files: ['test/setup/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],

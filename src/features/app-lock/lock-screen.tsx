@@ -1,0 +1,4 @@
+// UNBUILT
+export function LockScreen(): null {
+  return null;
+}

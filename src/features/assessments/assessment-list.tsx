@@ -1,0 +1,4 @@
+// UNBUILT
+export function AssessmentList(): null {
+  return null;
+}

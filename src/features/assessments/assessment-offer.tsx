@@ -1,0 +1,4 @@
+// UNBUILT
+export function AssessmentOffer(): null {
+  return null;
+}

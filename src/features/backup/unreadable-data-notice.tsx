@@ -1,0 +1,4 @@
+// UNBUILT
+export function UnreadableDataNotice(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function CarryOverOffer(): null {
+  return null;
+}

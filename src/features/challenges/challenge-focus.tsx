@@ -1,0 +1,4 @@
+// UNBUILT
+export function ChallengeFocus(): null {
+  return null;
+}

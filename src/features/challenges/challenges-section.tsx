@@ -1,0 +1,4 @@
+// UNBUILT
+export function ChallengesSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function ExerciseList(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function GoalsSection(): null {
+  return null;
+}

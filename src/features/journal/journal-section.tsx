@@ -1,0 +1,4 @@
+// UNBUILT
+export function JournalSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function LapseLink(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function CelebrationHost(): null {
+  return null;
+}

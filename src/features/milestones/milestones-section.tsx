@@ -1,0 +1,4 @@
+// UNBUILT
+export function MilestonesSection(): null {
+  return null;
+}

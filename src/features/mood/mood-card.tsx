@@ -1,0 +1,4 @@
+// UNBUILT
+export function MoodCard(): null {
+  return null;
+}

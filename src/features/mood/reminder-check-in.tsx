@@ -1,0 +1,4 @@
+// UNBUILT
+export function ReminderCheckIn(): null {
+  return null;
+}

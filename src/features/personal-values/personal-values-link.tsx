@@ -1,0 +1,4 @@
+// UNBUILT
+export function PersonalValuesLink(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function PracticeHistoryLink(): null {
+  return null;
+}

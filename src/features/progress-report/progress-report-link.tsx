@@ -1,0 +1,4 @@
+// UNBUILT
+export function ProgressReportLink(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function SafetyPlanLink(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function SafetyPlanSummary(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function GroupWeekQuestion(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function NextSessionCard(): null {
+  return null;
+}

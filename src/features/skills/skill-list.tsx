@@ -1,0 +1,4 @@
+// UNBUILT
+export function SkillList(): null {
+  return null;
+}

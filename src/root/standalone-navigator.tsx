@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+
+import { CrisisView } from '../features/crisis/crisis-view';
+import { NavigationRoot } from './navigation-root';
+
+const Stack = createNativeStackNavigator<{ Standalone: undefined; Crisis: undefined }>();
+
+interface StandaloneNavigatorProps {
+  regionCode?: string;
+  onCrisisClose?: () => void;
+  children: ReactNode;
+}
+
+/** Hosts the lock screen or an error screen. Its Crisis screen shows public numbers only. */
+export function StandaloneNavigator({
+  regionCode,
+  onCrisisClose,
+  children,
+}: StandaloneNavigatorProps): ReactElement {
+  return (
+    <NavigationRoot>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Standalone">{() => children}</Stack.Screen>
+        <Stack.Screen name="Crisis" listeners={{ beforeRemove: onCrisisClose }}>
+          {() => <CrisisView initialRegionCode={regionCode} />}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}
