@@ -24,13 +24,13 @@ import { readCurrentDate } from '../src/store/current-date';
 import type { Store, StoreState } from '../src/store/store';
 
 /** What a successful action promises, until a later action with the same `key` replaces it. */
-export interface ExpectedSave {
+interface ExpectedSave {
   key: string;
   readValue: (state: StoreState) => unknown;
   value: unknown;
 }
 
-export interface SaveInput {
+interface SaveInput {
   /** Drawn from a small set, so that actions revisit records. */
   id: string;
   /** Unique to the step. */
