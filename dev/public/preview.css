@@ -4,6 +4,7 @@
   --surface: light-dark(#ffffff, #14282f);
   --border: light-dark(#7a8c8c, #6e898f);
   --text: light-dark(#132e33, #eef4f1);
+  --danger: light-dark(#b23a2a, #f59c8b);
   --primary: light-dark(#11615f, #7fd3c4);
 }
 
@@ -59,6 +60,11 @@ body {
   font: 17px Figtree_400Regular;
 }
 
+.date-time-input:out-of-range {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+
 .system-notice,
 .system-prompt {
   box-sizing: border-box;
@@ -70,9 +76,9 @@ body {
 
 .system-notice {
   position: fixed;
-  top: 48px;
+  top: 6px;
   left: 50%;
-  padding: 12px 16px;
+  padding: 8px 12px;
   translate: -50%;
   background: var(--text);
   color: var(--background);
@@ -103,6 +109,8 @@ body {
   flex: 1;
   min-height: 48px;
   border: 0;
+  border-radius: 12px;
+  outline-color: var(--primary);
   background: none;
   color: var(--primary);
   font: 17px Figtree_600SemiBold;
