@@ -7,8 +7,8 @@ import { AudioPlayer } from './audio-player';
 const mockVideo = { seek: jest.fn(), pause: jest.fn(), getCurrentPosition: jest.fn() };
 
 jest.mock('react-native-video', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function Video({ ref, ...props }) {
     useImperativeHandle(ref, () => mockVideo);
     return <View testID="video" {...props} />;

@@ -13,7 +13,9 @@ jest.mock('expo-secure-store', () => ({
   getItem: jest.fn(),
   setItem: jest.fn(),
 }));
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
 
 let file;
 let storedKey;
