@@ -24,7 +24,7 @@ import {
 
 /**
  * The list of collections, which drives load, write, export and import. One schema serves all
- * four, so whatever was saved can be restored. The two that grow daily are compiled for speed.
+ * four, so whatever was saved can be restored. The three largest are compiled for speed.
  */
 export const COLLECTION_SCHEMAS = {
   profile: profileSchema.superRefine(checkProfile),
@@ -36,9 +36,9 @@ export const COLLECTION_SCHEMAS = {
     .array(assessmentResultSchema.superRefine(checkAssessmentResult))
     .superRefine(checkUniqueField('id')),
   moodEntries: z.compile(z.array(moodEntrySchema).superRefine(checkUniqueField('date'))),
-  challenges: z
-    .array(challengeSchema.superRefine(checkChallenge))
-    .superRefine(checkUniqueField('id')),
+  challenges: z.compile(
+    z.array(challengeSchema.superRefine(checkChallenge)).superRefine(checkUniqueField('id')),
+  ),
   goals: z.array(goalSchema.superRefine(checkGoal)).superRefine(checkUniqueField('id')),
   milestones: z.array(milestoneSchema).superRefine(checkUniqueField('id')),
   personalValues: personalValuesSchema.default(() => []),

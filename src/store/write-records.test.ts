@@ -56,6 +56,17 @@ test('refuses a record that would fail to load', () => {
   expect(dumpStorage(services)).toEqual(expectedValues);
 });
 
+test('refuses an invalid record among stored ones', () => {
+  const [first, ...others] = store.state.challenges;
+  const challenges = [{ ...first, targetDays: 8 }, ...others];
+  expect(() => writeCollection(store, 'challenges', challenges)).toThrow(StorageWriteError);
+});
+
+test('refuses a new record with the ID of a stored one', () => {
+  const challenges = [...store.state.challenges, { ...store.state.challenges[0] }];
+  expect(() => writeCollection(store, 'challenges', challenges)).toThrow(StorageWriteError);
+});
+
 test('removes the key of a cleared safety plan', () => {
   writeCollection(store, 'safetyPlan', undefined);
   expect(services.storage.values.has('1/safetyPlan')).toBe(false);

@@ -5,7 +5,8 @@ import {
   type Drafts,
   type UserRecords,
 } from '../domain/records';
-import { COLLECTION_SCHEMAS, type CollectionName } from './collections';
+import { parseCollectionUpdate } from './collection-updates';
+import type { CollectionName } from './collections';
 import {
   normalizeMonths,
   parseMonth,
@@ -31,7 +32,7 @@ export function writeCollection<Name extends Exclude<CollectionName, MonthlyColl
 ): void {
   const key = getCollectionStorageKey(store.generation, name);
   runWrite(store, key, () => {
-    const validValue = COLLECTION_SCHEMAS[name].parse(value);
+    const validValue = parseCollectionUpdate(name, value, store.state[name]);
     if (validValue) store.storage.set(key, JSON.stringify(validValue));
     else store.storage.remove(key);
     updateState(store.state, { [name]: validValue });
