@@ -11,11 +11,14 @@ import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 
 import { App } from '../src/root/app';
+import { loadSampleFixture } from './load-sample-fixture';
 import { parsePreviewOptions } from './preview-options';
 import { createBrowserServices } from './services/create-browser-services';
 import { SimulatedSafeArea } from './simulated-safe-area';
 
-const services = createBrowserServices(parsePreviewOptions(location.search));
+const options = parsePreviewOptions(location.search);
+if (options.fixture) loadSampleFixture();
+const services = createBrowserServices(options);
 
 function Preview(): ReactElement | null {
   const [hasLoadedFonts, fontError] = useFonts({

@@ -26,3 +26,5 @@ defineScene('today-longest-text', {
   now: '2027-09-29T13:00',
   expectedText: '4,286',
 });
+
+defineScene('today-sample', { query: 'fixture=sample', expectedText: 'Making room for anxiety' });
