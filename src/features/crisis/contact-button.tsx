@@ -27,7 +27,7 @@ export function ContactButton({ contact, isEmergency }: ContactButtonProps): Rea
   const { label, method, number, keyword } = contact;
   const action = formatAction(contact);
   // iOS may also reject when the user cancels its prompt, so the wording is conditional.
-  const failureMessage = `If that didn’t open, you can use any phone. ${action}.`;
+  const failureMessage = `If that didn’t open, you can use any phone.\n${action}.`;
   useAnnouncement(hasFailed ? failureMessage : undefined);
 
   function openContact(): void {

@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import { getTimeOfDay, type TimeOfDay } from '../../domain/dates';
 import { useServices } from '../../services/services-context';
-import type { IllustrationName } from '../../ui/illustration';
 import type { ColorScheme } from '../../ui/tokens';
 import { useAppStatus } from '../shared/use-app-status';
 import { CLOCK_POLL_INTERVAL_MS, useInterval } from '../shared/use-interval';
+
+export type TodayIllustration = `today_${TimeOfDay}`;
 
 const GREETINGS: Record<TimeOfDay, string> = {
   morning: 'Good morning',
@@ -19,7 +20,7 @@ export function formatGreeting(timeOfDay: TimeOfDay, nickname: string | undefine
 }
 
 /** The dark scheme uses only the two dark pictures. */
-export function getTodayIllustration(timeOfDay: TimeOfDay, scheme: ColorScheme): IllustrationName {
+export function getTodayIllustration(timeOfDay: TimeOfDay, scheme: ColorScheme): TodayIllustration {
   return scheme === 'dark' && timeOfDay !== 'night' ? 'today_evening' : `today_${timeOfDay}`;
 }
 

@@ -1,47 +1,57 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Illustration, type IllustrationName } from '../../ui/illustration';
+import { Illustration } from '../../ui/illustration';
 import { illustrations } from '../../ui/illustration-sources';
 import { Column } from '../../ui/layout';
 import { useGutterStyle } from '../../ui/screen/content-style';
-import { HEADER_HEIGHT } from '../../ui/screen/screen-header';
+import { HeaderHeightContext } from '../../ui/screen/hero-screen';
 import { ColorSchemeOverride } from '../../ui/theme';
+import type { TodayIllustration } from './time-of-day';
 
-/** How far the first card covers the picture. */
-const HERO_OVERLAP = 34;
+/** The top edge of each picture. It continues the sky when long text makes the hero taller. */
+const SKY_COLORS: Record<TodayIllustration, string> = {
+  today_morning: '#BFE1E6',
+  today_afternoon: '#9ED3EA',
+  today_evening: '#26285A',
+  today_night: '#0C1B2F',
+};
 
 const PICTURE_ASPECT_RATIO = 4 / 3;
-/** The lower part of the picture, which holds the sea. Text stays above it. */
-const SEA_FRACTION = 0.36;
-/** The right-hand part of the picture, which holds the lighthouse. Text stays left of it. */
-const LIGHTHOUSE_FRACTION = 0.13;
-const MIN_HEIGHT = 250;
+const MIN_PICTURE_WIDTH = 440;
+const SKY_HEIGHT = 100;
+
+// Fractions of the picture's width. Text stays above the sea and left of the lighthouse.
+const SEA_HEIGHT_FRACTION = 0.29;
+const LIGHTHOUSE_WIDTH_FRACTION = 0.11;
+
+const CARD_OVERLAP = 34;
 
 interface TodayHeroProps {
-  illustration: IllustrationName;
+  illustration: TodayIllustration;
   children: ReactNode;
 }
 
-/** Draws `children` on the sky. The picture grows with them, anchored at its bottom right. */
+/** Draws `children` on the sky of a picture that is anchored at its bottom right. */
 export function TodayHero({ illustration, children }: TodayHeroProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const gutterStyle = useGutterStyle();
-  const windowWidth = useWindowDimensions().width;
-  const [skyHeight, setSkyHeight] = useState(0);
-  const seaHeight = Math.max(skyHeight / (1 - SEA_FRACTION), MIN_HEIGHT) - skyHeight;
-  const pictureWidth = Math.max(windowWidth, (skyHeight + seaHeight) * PICTURE_ASPECT_RATIO);
+  const pictureWidth = Math.max(useWindowDimensions().width, MIN_PICTURE_WIDTH);
+  const heroStyle = {
+    paddingTop: use(HeaderHeightContext),
+    paddingBottom: pictureWidth * SEA_HEIGHT_FRACTION,
+    backgroundColor: SKY_COLORS[illustration],
+  };
+  const textStyle = {
+    minHeight: SKY_HEIGHT,
+    paddingRight: pictureWidth * LIGHTHOUSE_WIDTH_FRACTION,
+  };
 
   return (
-    <View style={[styles.hero, { paddingBottom: seaHeight }]}>
+    <View style={[styles.hero, heroStyle]}>
       <Illustration name={illustration} style={[styles.picture, { width: pictureWidth }]} />
-      <View
-        onLayout={(event) => setSkyHeight(event.nativeEvent.layout.height)}
-        style={[gutterStyle, { paddingTop: insets.top + HEADER_HEIGHT }]}
-      >
+      <View style={gutterStyle}>
         <ColorSchemeOverride value={illustrations[illustration].scheme}>
-          <Column gap="xxs" style={styles.text}>
+          <Column gap="xxs" style={textStyle}>
             {children}
           </Column>
         </ColorSchemeOverride>
@@ -51,7 +61,6 @@ export function TodayHero({ illustration, children }: TodayHeroProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  hero: { overflow: 'hidden', marginBottom: -HERO_OVERLAP },
+  hero: { overflow: 'hidden', marginBottom: -CARD_OVERLAP },
   picture: { position: 'absolute', right: 0, bottom: 0, aspectRatio: PICTURE_ASPECT_RATIO },
-  text: { paddingRight: `${LIGHTHOUSE_FRACTION * 100}%` },
 });

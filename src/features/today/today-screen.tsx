@@ -61,7 +61,11 @@ export function TodayScreen(): ReactElement {
         <Text role="heading" variant="title">
           {formatGreeting(timeOfDay, profile.nickname)}
         </Text>
-        {dayCount === undefined ? <Text>{quote}</Text> : <RecoveryCounter dayCount={dayCount} />}
+        {dayCount === undefined ? (
+          <Text variant="quote">{quote}</Text>
+        ) : (
+          <RecoveryCounter dayCount={dayCount} />
+        )}
       </TodayHero>
       <View style={contentStyle}>
         <MoodCard />

@@ -1,12 +1,16 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useActiveColorScheme } from '../theme';
-import { durationMs, spacing, type ColorScheme } from '../tokens';
+import { durationMs, size, spacing, type ColorScheme } from '../tokens';
 import { ScreenFrame } from './screen-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { FormScrollView } from './scroll-content';
+
+/** The height of the header that covers the top of the content, status bar included. */
+export const HeaderHeightContext = createContext(0);
 
 export interface HeroScreenProps extends ScreenHeaderProps {
   /** The scheme that is legible on the picture at the top of `children`. */
@@ -27,6 +31,8 @@ export function HeroScreen({
 }: HeroScreenProps): ReactElement {
   const styles = useStyles();
   const activeScheme = useActiveColorScheme();
+  const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(insets.top + size.minTouchTarget + spacing.lg);
   const [isScrolled, setIsScrolled] = useState(false);
   const [previousKey, setPreviousKey] = useState(scrollKey);
   if (scrollKey !== previousKey) {
@@ -40,7 +46,10 @@ export function HeroScreen({
 
   return (
     <ScreenFrame footer={footer} statusBarScheme={headerScheme}>
-      <View style={styles.header}>
+      <View
+        style={styles.header}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.headerBackground, fadeStyle]} />
         {/* `background` is the inverse of `text` in both schemes. */}
         <ScreenHeader
@@ -55,7 +64,7 @@ export function HeroScreen({
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.md)}
       >
-        {children}
+        <HeaderHeightContext value={headerHeight}>{children}</HeaderHeightContext>
       </FormScrollView>
     </ScreenFrame>
   );

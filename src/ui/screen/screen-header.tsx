@@ -7,12 +7,9 @@ import { HelpButton } from '../help-button';
 import { IconButton } from '../icon-button';
 import { Column, Row } from '../layout';
 import { Text, type TextVariant } from '../text';
-import { maxFontScale, size, spacing, type ColorName } from '../tokens';
+import { maxFontScale, spacing, type ColorName } from '../tokens';
 import { useGutterStyle } from './content-style';
 import { useCloseScreen } from './use-close-screen';
-
-/** The height below the top safe-area inset, with a one-line title. */
-export const HEADER_HEIGHT = size.minTouchTarget + 2 * spacing.sm;
 
 const EXIT_BUTTONS = {
   back: { icon: ArrowLeft, label: 'Go back' },

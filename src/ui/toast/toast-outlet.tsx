@@ -60,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     minHeight: size.button,
     paddingLeft: spacing.lg,
