@@ -1,0 +1,112 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+
+import { formatLongDate } from '../../domain/dates';
+import { findMoodDraft } from '../../domain/mood-drafts';
+import { findMoodEntry, MAX_MOOD_NOTE_LENGTH } from '../../domain/moods';
+import type { Rating } from '../../domain/records';
+import { useServices } from '../../services/services-context';
+import { useStore, useStoreState } from '../../store/store-context';
+import { Button } from '../../ui/button';
+import { FieldError } from '../../ui/field';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet/sheet';
+import { SheetTextField } from '../../ui/sheet/sheet-text-field';
+import { useToast } from '../../ui/toast/toast-provider';
+import { formatLengthCounter } from '../shared/text-schema';
+import { DeleteEntrySheet, DiscardDraftSheet } from './confirm-sheets';
+import { RatingPicker } from './rating-faces';
+import { TagPicker } from './tag-picker';
+import { useMoodForm } from './use-mood-form';
+
+interface MoodSheetProps {
+  /** The entry is saved to this date, even if midnight passes. It must not change while mounted. */
+  date: string;
+  initialRating?: Rating;
+  onClose: () => void;
+}
+
+export function MoodSheet({ date, initialRating, onClose }: MoodSheetProps): ReactElement {
+  const store = useStore();
+  const { currentDate, moodEntries } = useStoreState();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const [isDraftRestored] = useState(() => findMoodDraft(store.state, date) !== undefined);
+  const [confirmation, setConfirmation] = useState<'delete_entry' | 'discard_draft'>();
+  const { fields, noteError, saveError, updateField, saveEntry } = useMoodForm({
+    date,
+    initialRating,
+    onSaved() {
+      haptics.playSuccess();
+      showToast({ message: 'Check-in saved.' });
+      onClose();
+    },
+  });
+
+  const confirmProps = { date, onDone: onClose, onCancel: () => setConfirmation(undefined) };
+  if (confirmation === 'delete_entry') return <DeleteEntrySheet {...confirmProps} />;
+  if (confirmation === 'discard_draft') return <DiscardDraftSheet {...confirmProps} />;
+
+  const footer = (
+    <>
+      {/* Beside Save, because the faces may have scrolled out of view. */}
+      <FieldError message={saveError} />
+      <Row>
+        {findMoodEntry(moodEntries, date) && (
+          <IconButton
+            icon={Trash}
+            label="Delete this check-in"
+            color="danger"
+            background="surfaceMuted"
+            onPress={() => setConfirmation('delete_entry')}
+          />
+        )}
+        <Column fill>
+          <Button label="Save" onPress={saveEntry} />
+        </Column>
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={date < currentDate ? 'How was it?' : 'How are you?'}
+      subtitle={formatLongDate(date, currentDate)}
+      footer={footer}
+      onClose={onClose}
+    >
+      {isDraftRestored && (
+        <Notice
+          message="This is where you left off. It isn’t in your journal yet."
+          action={{ label: 'Discard draft', onPress: () => setConfirmation('discard_draft') }}
+        />
+      )}
+      <RatingPicker
+        value={fields.rating}
+        onChange={(rating) => {
+          haptics.playSelection();
+          updateField('rating', rating);
+        }}
+      />
+      <TagPicker
+        value={fields.tags}
+        onChange={(tags) => {
+          haptics.playSelection();
+          updateField('tags', tags);
+        }}
+      />
+      <SheetTextField
+        label="Note"
+        isOptional
+        multiline
+        placeholder="What’s on your mind?"
+        defaultValue={fields.note}
+        counter={formatLengthCounter(fields.note, MAX_MOOD_NOTE_LENGTH)}
+        error={noteError}
+        onChangeText={(note) => updateField('note', note)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { feelingTags } from '../../content/feeling-tags';
+import { MAX_MOOD_TAG_COUNT } from '../../domain/records';
+import { Chip } from '../../ui/chip';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+
+const LABEL = 'What are you feeling?';
+
+interface TagPickerProps {
+  value: string[];
+  onChange: (tags: string[]) => void;
+}
+
+export function TagPicker({ value, onChange }: TagPickerProps): ReactElement {
+  // A restored entry can hold a tag that this release does not list.
+  const options = [...new Set([...feelingTags, ...value])];
+  const isFull = value.length >= MAX_MOOD_TAG_COUNT;
+
+  function toggleTag(tag: string): void {
+    onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
+  }
+
+  return (
+    <Column>
+      <Row wrap gap="none" align="baseline" justify="space-between" style={styles.header}>
+        <Text variant="heading">{LABEL}</Text>
+        <Text aria-live="polite" variant="secondary" color="textMuted">
+          {value.length === 0
+            ? `Up to ${MAX_MOOD_TAG_COUNT}`
+            : `${value.length} of ${MAX_MOOD_TAG_COUNT}`}
+        </Text>
+      </Row>
+      <Row role="group" aria-label={LABEL} wrap gap="sm">
+        {options.map((tag) => (
+          <Chip
+            key={tag}
+            role="checkbox"
+            label={tag}
+            isSelected={value.includes(tag)}
+            isDisabled={isFull && !value.includes(tag)}
+            onPress={() => toggleTag(tag)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ header: { columnGap: spacing.md } });
