@@ -1,4 +1,4 @@
-import { getMonthRecords, getRecordsInRange } from './by-month';
+import { getMonthRecords, getMonths, getRecordsInRange } from './by-month';
 import { addMonths, type DateRange, getDateOfTimestamp } from './dates';
 import type { ByMonth, PracticeLog } from './records';
 
@@ -20,4 +20,16 @@ export function hasPracticeLog(logs: ByMonth<PracticeLog>, id: string, month: st
   return [addMonths(month, -1), month, addMonths(month, 1)].some((candidateMonth) =>
     getMonthRecords(logs, candidateMonth).some((log) => log.id === id),
   );
+}
+
+/** Searches from the newest month, so the usual case reads one month. */
+export function findLatestPracticeLog(
+  logs: ByMonth<PracticeLog>,
+  isMatch: (log: PracticeLog) => boolean = () => true,
+): PracticeLog | undefined {
+  for (const month of getMonths(logs).reverse()) {
+    const log = getMonthRecords(logs, month).findLast(isMatch);
+    if (log) return log;
+  }
+  return undefined;
 }

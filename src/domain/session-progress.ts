@@ -44,6 +44,13 @@ export function getResumeStepIndex(session: SessionOutline, progress: SessionPro
   return Math.max(0, stepIndex);
 }
 
+/** Ignores surrounding whitespace in `draft`, which is never stored. */
+export function hasChangedReflections(progress: SessionProgress, draft: SessionProgress): boolean {
+  return Object.entries(draft.reflections).some(
+    ([stepId, text]) => setReflection(progress, stepId, text) !== progress,
+  );
+}
+
 // Each function below returns `progress` itself when nothing changes.
 
 export function markStepViewed(progress: SessionProgress, stepId: string): SessionProgress {

@@ -1,4 +1,79 @@
-// UNBUILT
-export function SkillList(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { skills, URGE_SKILL_ID, type Skill } from '../../content/skills';
+import { Button } from '../../ui/button';
+import { PictureCard, PressableCard } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { formatMinutes } from './format-minutes';
+import { SKILL_ICONS } from './skill-icons';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
+
+const gridSkills = skills.filter(({ id }) => id !== URGE_SKILL_ID);
+
+function UrgeCard({ onStart }: { onStart: () => void }): ReactElement {
+  return (
+    <PictureCard illustration="wave" pictureHeight={140}>
+      <Row wrap justify="space-between">
+        <Column gap="xxs" style={styles.urgeText}>
+          <Text role="heading" variant="heading">
+            Having an urge?
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            Ride the wave with a guide
+          </Text>
+        </Column>
+        <Button label="Start" accessibleName="Start Ride the urge" isCompact onPress={onStart} />
+      </Row>
+    </PictureCard>
+  );
 }
+
+function SkillCard({ skill, onPress }: { skill: Skill; onPress: () => void }): ReactElement {
+  const duration = formatMinutes(skill.durationSec);
+  return (
+    <PressableCard
+      label={`${skill.title}. ${skill.summary}. ${duration}`}
+      onPress={onPress}
+      style={useIsNarrowLayout() ? styles.fullWidth : styles.halfWidth}
+    >
+      <Row justify="space-between" align="flex-start">
+        <IconTile icon={SKILL_ICONS[skill.icon]} tint={skill.tint} />
+        <Text variant="caption" color="textMuted">
+          {duration}
+        </Text>
+      </Row>
+      <Column gap="xxs">
+        <Text variant="heading">{skill.title}</Text>
+        <Text variant="secondary" color="textMuted">
+          {skill.summary}
+        </Text>
+      </Column>
+    </PressableCard>
+  );
+}
+
+export function SkillList(): ReactElement {
+  const navigation = useNavigation();
+  const openSkill = (skillId: string): void => navigation.navigate('Skill', { skillId });
+  return (
+    <>
+      <UrgeCard onStart={() => openSkill(URGE_SKILL_ID)} />
+      <Row wrap align="stretch">
+        {gridSkills.map((skill) => (
+          <SkillCard key={skill.id} skill={skill} onPress={() => openSkill(skill.id)} />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  urgeText: { maxWidth: '100%' },
+  fullWidth: { width: '100%' },
+  // Under half, to leave space for the gap; the two cards then grow to fill their row.
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
+});

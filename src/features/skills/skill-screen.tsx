@@ -1,8 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen/screen';
+import { getSkill } from '../../content/skills';
+import { useServices } from '../../services/services-context';
+import { logPractice } from '../../store/actions/practice';
+import { useStore } from '../../store/store-context';
+import { ColorSchemeOverride } from '../../ui/theme';
+import type { StackScreenProps } from '../shared/routes';
+import { useSaveHandler } from '../shared/use-save-handler';
+import { SkillEnding } from './skill-ending';
+import { SkillRun } from './skill-run';
 
-// UNBUILT
-export function SkillScreen(): ReactElement {
-  return <Screen title="Skill">{null}</Screen>;
+export function SkillScreen({ route }: StackScreenProps<'Skill'>): ReactElement {
+  const store = useStore();
+  const { generateId, haptics } = useServices();
+  const skill = getSkill(route.params.skillId);
+  const [finishedRunId, setFinishedRunId] = useState<string>();
+  const [loggedRunId, setLoggedRunId] = useState<string>();
+
+  const logRun = useSaveHandler((runId: string) => {
+    logPractice(store, { id: runId, kind: 'skill', refId: skill.id });
+    setLoggedRunId(runId);
+  }, 'That still counts, but it didn’t save to your history.');
+
+  function finishRun(): void {
+    const runId = generateId();
+    setFinishedRunId(runId);
+    haptics.playSuccess();
+    void logRun(runId);
+  }
+
+  return (
+    <ColorSchemeOverride value="dark">
+      {finishedRunId === undefined ? (
+        <SkillRun skill={skill} onFinish={finishRun} />
+      ) : (
+        <SkillEnding
+          skill={skill}
+          isLogged={loggedRunId === finishedRunId}
+          onRestart={() => setFinishedRunId(undefined)}
+        />
+      )}
+    </ColorSchemeOverride>
+  );
 }

@@ -2,19 +2,21 @@ import { getSession, sessions } from '../../content/sessions';
 import type { SessionProgress } from '../../domain/records';
 import { RuleError } from '../../domain/rule-error';
 import {
+  getSessionProgress,
   markSessionCompleted,
   markStepViewed,
   setReflection,
   upsertSessionProgress,
 } from '../../domain/session-progress';
 import { getSessionStatus } from '../../domain/session-status';
+import { getSuggestionState, type SuggestedChallenge } from '../../domain/suggested-challenge';
 import { readCurrentDate } from '../current-date';
 import type { Store } from '../store';
 import { writeCollection } from '../write-records';
+import { saveChallenge } from './challenges';
 import { updateMilestonesAfterSave } from './milestones';
 
-// Each action throws `RuleError` `session_locked` for a locked session.
-
+/** Throws `RuleError` `session_locked` for a locked session. */
 function updateProgress(
   store: Store,
   sessionId: string,
@@ -45,6 +47,19 @@ export function saveReflection(
   updateProgress(store, sessionId, (progress) => setReflection(progress, stepId, text));
 }
 
+/** Stores the reflections, viewed steps and last step of `draft`. Writes only what has changed. */
+export function saveSessionDraft(store: Store, draft: SessionProgress): void {
+  const { sessionId, reflections, viewedStepIds, lastStepId } = draft;
+  for (const [stepId, text] of Object.entries(reflections)) {
+    saveReflection(store, sessionId, stepId, text);
+  }
+  const storedStepIds = getSessionProgress(store.state.sessionProgress, sessionId).viewedStepIds;
+  for (const stepId of viewedStepIds) {
+    if (!storedStepIds.includes(stepId)) viewSessionStep(store, sessionId, stepId);
+  }
+  if (lastStepId !== undefined) viewSessionStep(store, sessionId, lastStepId);
+}
+
 /** A repeat keeps the first `completedAt`. Throws `RuleError` `steps_not_viewed`. */
 export function completeSession(store: Store, sessionId: string): void {
   const timestamp = store.services.clock.getTimestamp();
@@ -52,4 +67,11 @@ export function completeSession(store: Store, sessionId: string): void {
     markSessionCompleted(getSession(sessionId), progress, timestamp),
   );
   updateMilestonesAfterSave(store);
+}
+
+/** Does nothing if this week already has the challenge, or has reached the limit. */
+export function addSuggestedChallenge(store: Store, suggestion: SuggestedChallenge): void {
+  const state = getSuggestionState(suggestion, store.state.challenges, readCurrentDate(store));
+  if (state !== 'available') return;
+  saveChallenge(store, { ...suggestion, id: store.services.generateId() });
 }

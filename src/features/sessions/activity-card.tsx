@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import type { Tint } from '../../ui/tokens';
+
+interface ActivityCardProps {
+  icon: LucideIcon;
+  tint: Tint;
+  caption: string;
+  title: string;
+  children: ReactNode;
+}
+
+/** The part of a step that asks the user to do something. */
+export function ActivityCard({
+  icon,
+  tint,
+  caption,
+  title,
+  children,
+}: ActivityCardProps): ReactElement {
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={icon} tint={tint} />
+        <Column fill gap="xxs">
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+          <Text variant="heading">{title}</Text>
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { URGE_SKILL_ID, type Skill } from '../../content/skills';
+import { Button, ButtonRow } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { Pill } from '../../ui/pill';
+import { useCloseScreen } from '../../ui/screen/use-close-screen';
+import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { HaloCircle } from './halo-circle';
+import { SkillFrame } from './skill-frame';
+import { SKILL_ICONS } from './skill-icons';
+import { SkillSupport } from './skill-support';
+import { UrgeOptions } from './urge-options';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
+
+const URGE_ENDING = {
+  heading: 'Still strong?',
+  message: 'That can happen, and you haven’t done it wrong. Pick your next move.',
+  haloDiameter: 112,
+};
+
+const DEFAULT_ENDING = {
+  heading: 'You made the time',
+  message: 'You may feel different, or just the same. Either way, it counts.',
+  haloDiameter: 220,
+};
+
+interface SkillEndingProps {
+  skill: Skill;
+  isLogged: boolean;
+  onRestart: () => void;
+}
+
+export function SkillEnding({ skill, isLogged, onRestart }: SkillEndingProps): ReactElement {
+  const closeScreen = useCloseScreen();
+  const isNarrow = useIsNarrowLayout();
+  const isUrgeSkill = skill.id === URGE_SKILL_ID;
+  const { heading, message, haloDiameter } = isUrgeSkill ? URGE_ENDING : DEFAULT_ENDING;
+  useAnnouncement(`${heading} ${message}`);
+
+  const footer = isUrgeSkill ? (
+    <Button label="Done for now" variant="secondary" onPress={closeScreen} />
+  ) : (
+    <ButtonRow>
+      <Button label="Go again" icon={RotateCcw} variant="secondary" grow={1} onPress={onRestart} />
+      <Button label="Done" grow={2} onPress={closeScreen} />
+    </ButtonRow>
+  );
+
+  return (
+    <SkillFrame title={skill.title} footer={footer}>
+      <Column gap="xl" justify="center" style={styles.stage}>
+        <Column gap="sm" align="center">
+          {!isNarrow && (
+            <View>
+              <HaloCircle diameter={haloDiameter} />
+              <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+                <Icon icon={SKILL_ICONS[skill.icon]} color="onPrimary" size={haloDiameter * 0.3} />
+              </Column>
+            </View>
+          )}
+          <Text role="heading" variant="display" align="center">
+            {heading}
+          </Text>
+          <Text align="center">{message}</Text>
+        </Column>
+        {isUrgeSkill && <UrgeOptions onRestart={onRestart} />}
+        {isLogged && !isUrgeSkill && (
+          <Column align="center">
+            <Pill label="Saved to your practice history" icon={Check} />
+          </Column>
+        )}
+      </Column>
+      <SkillSupport skillId={skill.id} />
+    </SkillFrame>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1 } });

@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Skill } from '../../content/skills';
+import { Button, ButtonRow } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { StepProgress } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { typography } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useBackButton } from '../../ui/use-back-button';
+import { BreathingCircle } from './breathing-circle';
+import { SkillFrame } from './skill-frame';
+import { SkillSupport } from './skill-support';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
+import { useSkillTimer } from './use-skill-timer';
+
+interface SkillRunProps {
+  skill: Skill;
+  onFinish: () => void;
+}
+
+export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
+  const timer = useSkillTimer(skill);
+  const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowLayout();
+  const { stepIndex, isRunning, goToStep } = timer;
+  const stepCount = skill.steps.length;
+  const stepLabel = `Step ${stepIndex + 1} of ${stepCount}`;
+  const [heading, instruction] = skill.steps[stepIndex]?.split('\n') ?? [];
+  const isFinished = timer.remainingMs === 0;
+  const handleFinish = useEffectEvent(onFinish);
+
+  useEffect(() => {
+    if (isFinished) handleFinish();
+  }, [isFinished]);
+  useAnnouncement(`${stepLabel}. ${heading}. ${instruction}`);
+  useBackButton(() => goToStep(stepIndex - 1), isFocused && stepIndex > 0);
+
+  return (
+    <SkillFrame
+      title={skill.title}
+      footer={
+        <ButtonRow>
+          <Button
+            label={isRunning ? 'Pause' : 'Resume'}
+            icon={isRunning ? Pause : Play}
+            variant="secondary"
+            grow={1}
+            onPress={isRunning ? timer.pause : timer.resume}
+          />
+          <Button
+            label={stepIndex === stepCount - 1 ? 'Finish' : 'Next step'}
+            grow={1}
+            onPress={() => goToStep(stepIndex + 1)}
+          />
+        </ButtonRow>
+      }
+    >
+      <StepProgress label={stepLabel} value={stepIndex + 1} max={stepCount} />
+      <Column gap="xl" justify="center" style={[styles.stage, isNarrow && styles.textFirst]}>
+        <BreathingCircle skill={skill} timer={timer} />
+        <Column gap="sm" style={styles.stepText}>
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'} align="center">
+            {heading}
+          </Text>
+          <Text align="center">{instruction}</Text>
+        </Column>
+      </Column>
+      <SkillSupport skillId={skill.id} />
+    </SkillFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+  // When the content scrolls, the instruction matters more than the circle.
+  textFirst: { flexDirection: 'column-reverse' },
+  // Reserves the height of a typical step, so that the circle stays still when the step changes.
+  stepText: { minHeight: typography.body.lineHeight * 5 },
+});
