@@ -1,13 +1,12 @@
 import { Linking, Platform } from 'react-native';
 
+import { parsePhoneNumber } from '../domain/phone-numbers';
 import type { Telephony } from '../services/services';
 
-/** Keeps the digits and a leading plus. The trunk prefix in `+44 (0)20 …` must not be dialled. */
-function normaliseNumber(number: string): string {
-  const isInternational = /^[\s(]*\+/.test(number);
-  const digits = (isInternational ? number.replace('(0)', '') : number).replace(/\D/g, '');
-  if (!digits) throw new RangeError('number must contain a digit');
-  return isInternational ? `+${digits}` : digits;
+function getDiallableNumber(number: string): string {
+  const diallableNumber = parsePhoneNumber(number);
+  if (!diallableNumber) throw new RangeError(`number must be a phone number, got ${number}`);
+  return diallableNumber;
 }
 
 // `canOpenURL` is not consulted: without manifest entries it denies schemes that do open.
@@ -18,11 +17,11 @@ async function openUrl(url: string): Promise<void> {
 
 export const telephony: Telephony = {
   async openDialler(number) {
-    await openUrl(`tel:${normaliseNumber(number)}`);
+    await openUrl(`tel:${getDiallableNumber(number)}`);
   },
   async openTextMessage(number, body) {
     const separator = Platform.OS === 'ios' ? '&' : '?';
     const query = body ? `${separator}body=${encodeURIComponent(body)}` : '';
-    await openUrl(`sms:${normaliseNumber(number)}${query}`);
+    await openUrl(`sms:${getDiallableNumber(number)}${query}`);
   },
 };
