@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 const previewOptionsSchema = z.object({
   fixture: z.enum(['sample']).optional(),
-  fault: z.enum(['storage', 'undecryptable', 'write', 'audio', 'dialler', 'render']).optional(),
+  fault: z
+    .enum(['storage', 'undecryptable', 'write', 'audio', 'dialler', 'share', 'render'])
+    .optional(),
   notifications: z.enum(['granted', 'denied']).default('granted'),
   /** Without this parameter, a simulated prompt asks for the result. */
   authentication: z.enum(['success', 'failure', 'unavailable']).optional(),

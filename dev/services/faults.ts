@@ -7,6 +7,7 @@ import {
   type StorageOpenFailure,
   type StorageService,
 } from '../../src/services/storage';
+import { createFakeFiles } from '../../test/fakes/fake-files';
 import { createFakeTelephony } from '../../test/fakes/fake-telephony';
 import type { PreviewOptions } from '../preview-options';
 
@@ -77,6 +78,11 @@ export function createFaultyServices(
       const telephony = createFakeTelephony();
       telephony.error = new Error('simulated dialler failure');
       return { telephony };
+    }
+    case 'share': {
+      const files = createFakeFiles();
+      files.error = new Error('simulated share failure');
+      return { files };
     }
     case 'render':
       return { clock: failClockAtLaunch(clock) };
