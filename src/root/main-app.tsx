@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppLockGate } from '../features/app-lock/app-lock-gate';
 import { LockScreen } from '../features/app-lock/lock-screen';
-import { deferCelebration } from '../store/actions/milestones';
+import { closeLockCrisis, openLockCrisis } from '../store/actions/lock-crisis';
 import { useStore, useStoreState } from '../store/store-context';
 import { NavigationRoot } from './navigation-root';
 import { StackNavigator } from './stack-navigator';
@@ -15,7 +15,8 @@ function LockNavigator(): ReactElement {
   return (
     <StandaloneNavigator
       regionCode={deviceSettings.regionCode}
-      onCrisisClose={() => deferCelebration(store)}
+      onCrisisOpen={() => openLockCrisis(store)}
+      onCrisisClose={() => closeLockCrisis(store)}
     >
       <LockScreen />
     </StandaloneNavigator>

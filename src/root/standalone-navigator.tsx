@@ -8,6 +8,7 @@ const Stack = createNativeStackNavigator<{ Standalone: undefined; Crisis: undefi
 
 interface StandaloneNavigatorProps {
   regionCode?: string;
+  onCrisisOpen?: () => void;
   onCrisisClose?: () => void;
   children: ReactNode;
 }
@@ -15,6 +16,7 @@ interface StandaloneNavigatorProps {
 /** Hosts the lock screen or an error screen. Its Crisis screen shows public numbers only. */
 export function StandaloneNavigator({
   regionCode,
+  onCrisisOpen,
   onCrisisClose,
   children,
 }: StandaloneNavigatorProps): ReactElement {
@@ -22,7 +24,10 @@ export function StandaloneNavigator({
     <NavigationRoot>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Standalone">{() => children}</Stack.Screen>
-        <Stack.Screen name="Crisis" listeners={{ beforeRemove: onCrisisClose }}>
+        <Stack.Screen
+          name="Crisis"
+          listeners={{ focus: onCrisisOpen, beforeRemove: onCrisisClose }}
+        >
           {() => <CrisisView initialRegionCode={regionCode} />}
         </Stack.Screen>
       </Stack.Navigator>

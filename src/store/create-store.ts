@@ -23,6 +23,7 @@ function createEmptyState(services: Services): StoreState {
     currentDate: getDateOfTimestamp(services.clock.getTimestamp()),
     unreadableValueCount: 0,
     isCelebrationDeferred: false,
+    isLockCrisisOpen: false,
   });
 }
 

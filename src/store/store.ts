@@ -17,6 +17,8 @@ export interface StoreState extends StoredState {
   unreadableValueCount: number;
   /** Set after Crisis, a lapse or a rating of 1, until the next app open or save. Not stored. */
   isCelebrationDeferred: boolean;
+  /** The lock screen has its own navigator, so its Crisis screen blurs no other screen. */
+  isLockCrisisOpen: boolean;
 }
 
 export interface Store {

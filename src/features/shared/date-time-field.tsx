@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { radius, size, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useAppStatus } from './use-app-status';
 
 interface DateTimeFieldProps
   extends
@@ -46,6 +47,11 @@ export function DateTimeField({
     value &&
     (mode === 'date' ? formatDateWithYear(value) : formatTime(value, locale.uses24HourClock()));
   const displayText = formattedValue ?? `Choose a ${mode}`;
+
+  // Android's dialog is a separate window, which would stay above the lock screen.
+  useAppStatus((status) => {
+    if (status === 'background') setIsPickerOpen(false);
+  });
 
   function togglePicker(): void {
     Keyboard.dismiss();
