@@ -11,7 +11,7 @@ export interface TagCount {
   count: number;
 }
 
-interface MoodAverage {
+export interface MoodAverage {
   average: number;
   dayCount: number;
 }

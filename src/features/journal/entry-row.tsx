@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatRelativeDate, formatWeekdayAndDay } from '../../domain/dates';
+import type { MoodEntry } from '../../domain/records';
+import { PressableCard } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { MoodFace } from '../../ui/mood-face';
+import { Text } from '../../ui/text';
+import { size, spacing } from '../../ui/tokens';
+import { RATING_LABELS } from '../mood/rating-labels';
+
+const NOTE_LINE_COUNT = 4;
+
+interface EntryRowProps {
+  entry: MoodEntry;
+  currentDate: string;
+  onPress: (date: string) => void;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry: { date, rating, tags, note },
+  currentDate,
+  onPress,
+}: EntryRowProps): ReactElement {
+  const summary = [formatRelativeDate(date, currentDate), RATING_LABELS[rating], ...tags];
+  return (
+    <PressableCard
+      label={note ? `${summary.join(', ')}. ${note}` : summary.join(', ')}
+      gap="sm"
+      onPress={() => onPress(date)}
+    >
+      <Row>
+        <MoodFace rating={rating} size={size.minTouchTarget} />
+        <Column fill gap="xxs">
+          <Text variant="heading">
+            {formatRelativeDate(date, currentDate, formatWeekdayAndDay)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {[RATING_LABELS[rating], ...tags].join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      {note !== undefined && (
+        <Text variant="secondary" numberOfLines={NOTE_LINE_COUNT} style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </PressableCard>
+  );
+});
+
+const styles = StyleSheet.create({ note: { marginTop: spacing.xxs } });
