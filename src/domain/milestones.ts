@@ -90,7 +90,10 @@ export function evaluateMilestones(
   return [...earned, ...newlyEarned];
 }
 
-/** Returns the milestones for one celebration sheet, highest first; empty when there is none. */
+/**
+ * Returns the milestones for one celebration sheet, highest first; empty when there is none.
+ * Days milestones are omitted while the counter is hidden, because the sheet would show the count.
+ */
 export function getPendingCelebration(
   { profile, milestones }: Pick<UserRecords, 'profile' | 'milestones'>,
   currentDate: string,
@@ -99,6 +102,7 @@ export function getPendingCelebration(
   // A lost milestone is still stored if the write after a lapse or a new start date failed.
   const pendingIds = milestones
     .filter((milestone) => milestone.isCelebrationPending)
+    .filter(({ kind }) => kind !== 'clean_days' || !profile.isCounterHidden)
     .filter((milestone) => isStillEarned(milestone, profile, currentDate))
     .map(({ id }) => id);
   return MILESTONE_DEFINITIONS.filter(({ id }) => pendingIds.includes(id)).sort(
