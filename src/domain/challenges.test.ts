@@ -1,5 +1,11 @@
 import { buildTestChallenge } from '../../test/rules/record-builders';
-import { getChallengeDays, getDailyFocus, getPastWeeks } from './challenges';
+import {
+  countRemainingWeekDays,
+  getChallengeDays,
+  getDailyChecklist,
+  getDailyFocus,
+  getPastWeeks,
+} from './challenges';
 
 const WEDNESDAY = '2027-01-13';
 
@@ -43,6 +49,20 @@ describe('getDailyFocus', () => {
   ])('gives the focus for %s', (_, challenges, expected) => {
     expect(getDailyFocus(challenges, WEDNESDAY)).toEqual(expected);
   });
+});
+
+test('lists the challenges ticked today and the first pending one', () => {
+  const ticked = buildTestChallenge({ id: 'a', doneDates: [WEDNESDAY] });
+  const pending = buildTestChallenge({ id: 'b' });
+  const challenges = [ticked, pending, buildTestChallenge({ id: 'c' })];
+  expect(getDailyChecklist(challenges, WEDNESDAY)).toEqual([ticked, pending]);
+});
+
+test.each([
+  ['2027-01-11', 7],
+  ['2027-01-17', 1],
+])('counts the remaining days of the week from %s as %i', (date, expected) => {
+  expect(countRemainingWeekDays(date)).toBe(expected);
 });
 
 test('groups earlier weeks, newest first', () => {

@@ -33,6 +33,15 @@ export function countAchievedChallenges(challenges: readonly Challenge[]): numbe
   return challenges.filter(isChallengeAchieved).length;
 }
 
+export function countDoneDays(challenges: readonly Challenge[]): number {
+  return challenges.reduce((dayCount, { doneDates }) => dayCount + doneDates.length, 0);
+}
+
+/** Includes `currentDate`: 7 on a Monday and 1 on a Sunday. */
+export function countRemainingWeekDays(currentDate: string): number {
+  return getWeekDates(currentDate).filter((date) => date >= currentDate).length;
+}
+
 /** Returns this week's unarchived challenges, achieved or not, in order of creation. */
 export function getActiveChallenges(
   challenges: readonly Challenge[],
@@ -109,6 +118,18 @@ export function getDailyFocus(challenges: readonly Challenge[], currentDate: str
     (candidate) => !isChallengeAchieved(candidate) && !candidate.doneDates.includes(currentDate),
   );
   return challenge ? { status: 'pending', challenge } : { status: 'all_done' };
+}
+
+/** Returns the daily focus and the challenges ticked on `currentDate`, in order of creation. */
+export function getDailyChecklist(
+  challenges: readonly Challenge[],
+  currentDate: string,
+): Challenge[] {
+  const focus = getDailyFocus(challenges, currentDate);
+  const focusId = focus.status === 'pending' ? focus.challenge.id : undefined;
+  return getActiveChallenges(challenges, currentDate).filter(
+    ({ id, doneDates }) => id === focusId || doneDates.includes(currentDate),
+  );
 }
 
 /** Returns the earlier weeks that have challenges, newest first. */

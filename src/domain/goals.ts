@@ -4,6 +4,8 @@ import { RuleError } from './rule-error';
 import { trimRequiredText } from './text';
 
 export const MAX_GOAL_STEP_COUNT = 10;
+export const MAX_GOAL_TITLE_LENGTH = 80;
+export const MAX_GOAL_STEP_LENGTH = 120;
 
 export interface GoalInput extends Pick<Goal, 'id' | 'title' | 'targetDate'> {
   steps: readonly { id: string; text: string }[];
@@ -21,6 +23,15 @@ export function getGoalProgress({ steps }: Goal): GoalProgress | undefined {
   if (steps.length === 0) return undefined;
   const doneCount = steps.filter(({ done }) => done).length;
   return { doneCount, stepCount: steps.length, fraction: doneCount / steps.length };
+}
+
+/** Returns the newest goal first. */
+export function getGoalsByStatus(goals: readonly Goal[], status: Goal['status']): Goal[] {
+  return goals.filter((goal) => goal.status === status).reverse();
+}
+
+export function isTargetDatePassed({ targetDate }: Goal, currentDate: string): boolean {
+  return targetDate !== undefined && targetDate < currentDate;
 }
 
 /** Drops blank steps. An edit keeps the goal's status and the tick of each step by its `id`. */

@@ -2,6 +2,7 @@ import { RuleError } from './rule-error';
 import { trimTextList } from './text';
 
 export const MAX_PERSONAL_VALUE_COUNT = 5;
+export const MAX_PERSONAL_VALUE_LENGTH = 30;
 
 /** Ignores case and keeps the first spelling. */
 function removeDuplicates(labels: readonly string[]): string[] {
@@ -20,7 +21,12 @@ export function buildPersonalValues(labels: readonly string[]): string[] {
   return values;
 }
 
-/** Returns the choices for a challenge's value link, led by the user's own values. */
+/** Returns the spelling that `label` has in `options`, ignoring case, or else `label` itself. */
+export function resolveValueLabel(label: string, options: readonly string[]): string {
+  return options.find((option) => option.toLowerCase() === label.toLowerCase()) ?? label;
+}
+
+/** Returns the values to choose from, led by the user's own. */
 export function getValueLinkOptions(
   personalValues: readonly string[],
   suggestedLabels: readonly string[],

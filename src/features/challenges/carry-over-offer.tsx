@@ -1,4 +1,102 @@
-// UNBUILT
-export function CarryOverOffer(): null {
-  return null;
+import { Fragment, useState, type ReactElement } from 'react';
+
+import { getCarryOverOffer } from '../../domain/challenge-rollover';
+import { countFreeChallengeSlots } from '../../domain/challenges';
+import type { Challenge } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+import { useServices } from '../../services/services-context';
+import { acceptCarryOver, declineCarryOver } from '../../store/actions/challenges';
+import { useStore, useStoreState } from '../../store/store-context';
+import { Button, ButtonRow } from '../../ui/button';
+import { PictureCard } from '../../ui/card';
+import { Column } from '../../ui/layout';
+import { Divider } from '../../ui/list';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast/toast-provider';
+import { useSaveHandler } from '../shared/use-save-handler';
+import { ChallengeCheckbox } from './challenge-checkbox';
+import { formatChallengeSummary } from './challenge-text';
+
+export function CarryOverOffer(): ReactElement | null {
+  const offeredChallenges = getCarryOverOffer(useStoreState().challenges);
+  const [firstChallenge] = offeredChallenges;
+  if (!firstChallenge) return null;
+  // The key resets the selection when a later week replaces the offer.
+  return <CarryOverCard key={firstChallenge.weekStart} offeredChallenges={offeredChallenges} />;
+}
+
+function formatFreeSlots(freeSlotCount: number): string {
+  return freeSlotCount === 0
+    ? 'This week is full. To carry one over, delete one of this week’s challenges first.'
+    : `There’s room for ${formatCount(freeSlotCount, 'more challenge')} this week.`;
+}
+
+function CarryOverCard({ offeredChallenges }: { offeredChallenges: Challenge[] }): ReactElement {
+  const store = useStore();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const { challenges, currentDate } = useStoreState();
+  const freeSlotCount = countFreeChallengeSlots(challenges, currentDate);
+  const [preferredIds, setPreferredIds] = useState(() => offeredChallenges.map(({ id }) => id));
+  // Derived on each render, because adding a challenge elsewhere takes a slot.
+  const selectedIds = preferredIds.slice(0, freeSlotCount);
+
+  function toggleChallenge(challengeId: string): void {
+    haptics.playSelection();
+    setPreferredIds(
+      selectedIds.includes(challengeId)
+        ? selectedIds.filter((id) => id !== challengeId)
+        : [...selectedIds, challengeId],
+    );
+  }
+
+  const acceptOffer = useSaveHandler(() => {
+    acceptCarryOver(store, selectedIds);
+    haptics.playSuccess();
+    showToast({ message: `${formatCount(selectedIds.length, 'challenge')} carried over.` });
+  });
+  const declineOffer = useSaveHandler(() => declineCarryOver(store));
+
+  return (
+    <PictureCard illustration="meadow" pictureHeight={104}>
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          A fresh week
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          Some things take more than one go. Tick what you’d like to try again.
+        </Text>
+      </Column>
+      {offeredChallenges.map((challenge) => {
+        const isSelected = selectedIds.includes(challenge.id);
+        return (
+          <Fragment key={challenge.id}>
+            <Divider />
+            <ChallengeCheckbox
+              title={challenge.title}
+              caption={formatChallengeSummary(challenge)}
+              circleSize={28}
+              isChecked={isSelected}
+              isDisabled={!isSelected && selectedIds.length === freeSlotCount}
+              onPress={() => toggleChallenge(challenge.id)}
+            />
+          </Fragment>
+        );
+      })}
+      {freeSlotCount < offeredChallenges.length && (
+        <Notice message={formatFreeSlots(freeSlotCount)} />
+      )}
+      <ButtonRow>
+        <Button
+          label="Carry over"
+          isCompact
+          grow={1}
+          isDisabled={selectedIds.length === 0}
+          onPress={acceptOffer}
+        />
+        <Button label="No thanks" variant="secondary" isCompact grow={1} onPress={declineOffer} />
+      </ButtonRow>
+    </PictureCard>
+  );
 }

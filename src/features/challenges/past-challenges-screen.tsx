@@ -1,8 +1,53 @@
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
-import { Screen } from '../../ui/screen/screen';
+import { countAchievedChallenges, countDoneDays, getPastWeeks } from '../../domain/challenges';
+import type { Challenge } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+import { useStoreState } from '../../store/store-context';
+import { PictureCard } from '../../ui/card';
+import { useContentStyle } from '../../ui/screen/content-style';
+import { ScreenFrame } from '../../ui/screen/screen-frame';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { Text } from '../../ui/text';
+import { PastWeek } from './past-week';
 
-// UNBUILT
 export function PastChallengesScreen(): ReactElement {
-  return <Screen title="PastChallenges">{null}</Screen>;
+  const contentStyle = useContentStyle();
+  const { challenges, currentDate } = useStoreState();
+  const weeks = getPastWeeks(challenges, currentDate);
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="Past weeks" />
+      <FlatList
+        data={weeks}
+        keyExtractor={({ weekStart }) => weekStart}
+        renderItem={({ item }) => <PastWeek week={item} currentDate={currentDate} />}
+        ListHeaderComponent={<TotalsCard challenges={weeks.flatMap((week) => week.challenges)} />}
+        initialNumToRender={4}
+        contentContainerStyle={contentStyle}
+        tabIndex={0}
+      />
+    </ScreenFrame>
+  );
+}
+
+/** Omits a total of zero, which would read as a reproach. */
+function TotalsCard({ challenges }: { challenges: Challenge[] }): ReactElement {
+  const achievedCount = countAchievedChallenges(challenges);
+  const doneDayCount = countDoneDays(challenges);
+  return (
+    <PictureCard illustration="sunrise_path" pictureHeight={136} gap="xs">
+      <Text role="heading" variant="title">
+        {achievedCount > 0
+          ? `${formatCount(achievedCount, 'challenge')} achieved`
+          : 'You made a start'}
+      </Text>
+      <Text variant="secondary" color="textMuted">
+        {doneDayCount > 0
+          ? `You’ve taken ${formatCount(doneDayCount, 'small step')} towards what matters to you.`
+          : 'Choosing what to try is a step too.'}
+      </Text>
+    </PictureCard>
+  );
 }
