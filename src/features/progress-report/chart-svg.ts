@@ -1,0 +1,99 @@
+import { line } from 'd3-shape';
+
+import { countDaysBetween, formatDateWithYear, formatShortDate } from '../../domain/dates';
+import type { ReportChart, ReportPoint } from '../../domain/progress-report-model';
+import { markup, type Markup } from './markup';
+
+export interface ChartStyle {
+  width: number;
+  height: number;
+  fontFamily: string;
+  fontSize: number;
+  lineColor: string;
+  bandColor: string;
+  labelColor: string;
+}
+
+const PLOT_PADDING = 8;
+const BAND_GAP = 2;
+/** The width of an average character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.54;
+/** Above this many points, the markers shrink so that they do not merge. */
+const MAX_SPARSE_POINT_COUNT = 20;
+const DAYS_PER_YEAR = 365;
+
+interface ChartScales {
+  left: number;
+  right: number;
+  getX: (date: string) => number;
+  getY: (value: number) => number;
+}
+
+function createScales({ bands, range }: ReportChart, style: ChartStyle): ChartScales {
+  const labelLength = Math.max(...bands.map(({ label }) => label.length));
+  const left = 2 * PLOT_PADDING + labelLength * style.fontSize * CHARACTER_WIDTH_RATIO;
+  const right = style.width - PLOT_PADDING;
+  const plotHeight = style.height - 1.8 * style.fontSize;
+  // Half a unit at each end centres an integer value in its share of the band.
+  const min = Math.min(...bands.map((band) => band.min)) - 0.5;
+  const max = Math.max(...bands.map((band) => band.max)) + 0.5;
+  const dayCount = countDaysBetween(range.startDate, range.endDate);
+  return {
+    left,
+    right,
+    getX(date) {
+      if (dayCount === 0) return right;
+      return left + ((right - left) * countDaysBetween(range.startDate, date)) / dayCount;
+    },
+    // A restored total can be above the highest band.
+    getY: (value) => BAND_GAP + (plotHeight * (max - Math.min(value, max))) / (max - min),
+  };
+}
+
+function renderBands({ bands }: ReportChart, { getY }: ChartScales, style: ChartStyle): Markup[] {
+  return bands.map(({ label, min, max }) => {
+    const top = getY(max + 0.5);
+    const height = getY(min - 0.5) - top;
+    return markup`
+      <rect y="${top + BAND_GAP / 2}" width="${style.width}" height="${height - BAND_GAP}" rx="4" fill="${style.bandColor}"/>
+      <text x="${PLOT_PADDING}" y="${top + height / 2 + 0.35 * style.fontSize}">${label}</text>`;
+  });
+}
+
+function renderDates({ range }: ReportChart, scales: ChartScales, style: ChartStyle): Markup {
+  const dayCount = countDaysBetween(range.startDate, range.endDate);
+  const formatDate = dayCount < DAYS_PER_YEAR ? formatShortDate : formatDateWithYear;
+  const y = style.height - 0.3 * style.fontSize;
+  return markup`
+    <text x="${scales.left}" y="${y}">${dayCount > 0 ? formatDate(range.startDate) : ''}</text>
+    <text x="${scales.right}" y="${y}" text-anchor="end">${formatDate(range.endDate)}</text>`;
+}
+
+function renderLines({ lines }: ReportChart, { getX, getY }: ChartScales, color: string): Markup {
+  const points = lines.flat();
+  const isSparse = points.length <= MAX_SPARSE_POINT_COUNT;
+  const buildPath = line<ReportPoint>(
+    ({ date }) => getX(date),
+    ({ value }) => getY(value),
+  );
+  const path = lines.map((linePoints) => buildPath(linePoints)).join('');
+  const markers = points.map(
+    ({ date, value }) =>
+      markup`<circle cx="${getX(date)}" cy="${getY(value)}" r="${isSparse ? 3.5 : 2}" fill="${color}"/>`,
+  );
+  return markup`
+    <path d="${path}" fill="none" stroke="${color}" stroke-width="${isSparse ? 2 : 1.2}" stroke-linejoin="round"/>
+    ${markers}`;
+}
+
+/** The preview and the PDF draw this same SVG, each in its own `style`. */
+export function renderChartSvg(chart: ReportChart, style: ChartStyle): Markup {
+  const scales = createScales(chart, style);
+  return markup`<svg viewBox="0 0 ${style.width} ${style.height}">
+    <g font-family="${style.fontFamily}" font-size="${style.fontSize}" fill="${style.labelColor}">
+      ${renderBands(chart, scales, style)}
+      ${renderDates(chart, scales, style)}
+    </g>
+    ${renderLines(chart, scales, style.lineColor)}
+  </svg>`;
+}
