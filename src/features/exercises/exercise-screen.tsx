@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen/screen';
+import { getExercise } from '../../content/exercises';
+import type { StackScreenProps } from '../shared/routes';
+import { ExercisePlayer } from './exercise-player';
 
-// UNBUILT
-export function ExerciseScreen(): ReactElement {
-  return <Screen title="Exercise">{null}</Screen>;
+export function ExerciseScreen({ route }: StackScreenProps<'Exercise'>): ReactElement {
+  const [listenIndex, setListenIndex] = useState(0);
+  return (
+    <ExercisePlayer
+      key={listenIndex}
+      exercise={getExercise(route.params.exerciseId)}
+      onRestart={() => setListenIndex(listenIndex + 1)}
+    />
+  );
 }
