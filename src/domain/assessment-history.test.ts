@@ -3,6 +3,7 @@ import {
   findDueQuestionnaire,
   getAssessmentHistory,
   isWithinRecallPeriod,
+  isWorseScore,
 } from './assessment-history';
 
 const rules = { items: [], options: [], bands: [], selfHarmItemIndex: null };
@@ -87,3 +88,17 @@ test.each([
   };
   expect(findDueQuestionnaire([gad7, k6], records, '2027-01-14')?.id).toBe(expectedId);
 });
+
+test.each([
+  { questionnaire: gad7, totals: [20], expected: false },
+  { questionnaire: gad7, totals: [10, 13], expected: false },
+  { questionnaire: gad7, totals: [10, 14], expected: true },
+  { questionnaire: gad7, totals: [10, 12, 14], expected: true },
+  { questionnaire: k6, totals: [10, 10], expected: false },
+  { questionnaire: k6, totals: [10, 11], expected: true },
+])(
+  'isWorseScore is $expected for $questionnaire.id totals $totals',
+  ({ questionnaire, totals, expected }) => {
+    expect(isWorseScore(getHistoryOfTotals(questionnaire, totals).at(-1))).toBe(expected);
+  },
+);

@@ -66,6 +66,15 @@ export function getAssessmentHistory(
   });
 }
 
+/** Whether to offer support. Without a threshold, any rise since the previous result counts. */
+export function isWorseScore({
+  previousComparison,
+  firstComparison,
+}: AssessmentHistoryItem): boolean {
+  if (previousComparison?.change === 'unrated') return previousComparison.difference > 0;
+  return previousComparison?.change === 'worse' || firstComparison?.change === 'worse';
+}
+
 /** Whether taking the questionnaire on `currentDate` would be an early repeat. */
 export function isWithinRecallPeriod(
   { id, recallDays }: QuestionnaireRules,

@@ -1,0 +1,57 @@
+import type { Questionnaire } from '../../content/questionnaires';
+import { getResultDate, type ScoreComparison } from '../../domain/assessment-history';
+import { formatDateWithYear } from '../../domain/dates';
+import type { AssessmentResult } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+
+const ITEMS_PER_MINUTE = 5;
+
+export const PRIVACY_MESSAGE = 'Nobody sees your answers, and nobody will get in touch.';
+
+const DETAIL_BY_CHANGE: Record<ScoreComparison['change'], string> = {
+  better: 'That is a change for the better.',
+  worse: 'Things seem harder than they were.',
+  similar: 'A gap this small doesn’t count as a change.',
+  unrated: 'This questionnaire can’t tell if that is a real change.',
+};
+
+/** "Anxiety (GAD-7)" */
+export function formatQuestionnaireName({ topic, title }: Questionnaire): string {
+  return `${topic} (${title})`;
+}
+
+/** "7 questions, about 2 minutes" */
+export function formatQuestionnaireLength({ items }: Questionnaire): string {
+  const minuteCount = Math.ceil(items.length / ITEMS_PER_MINUTE);
+  return `${formatCount(items.length, 'question')}, about ${formatCount(minuteCount, 'minute')}`;
+}
+
+/** `baseline` names the earlier score, such as "last time". */
+export function describeComparison(
+  { difference, change }: ScoreComparison,
+  baseline: string,
+): { title: string; detail?: string } {
+  if (difference === 0) return { title: `The same as ${baseline}` };
+  const direction = difference < 0 ? 'lower' : 'higher';
+  return {
+    title: `${formatCount(Math.abs(difference), 'point')} ${direction} than ${baseline}`,
+    detail: DETAIL_BY_CHANGE[change],
+  };
+}
+
+function formatScoreAndDate(result: AssessmentResult): string {
+  return `${result.total} on ${formatDateWithYear(getResultDate(result))}`;
+}
+
+/** The chart's text summary. `results` is oldest first. */
+export function summariseScores(results: readonly AssessmentResult[]): string {
+  const [first] = results;
+  const latest = results.at(-1);
+  if (!first || !latest) throw new RangeError('results must not be empty');
+  if (results.length === 1) {
+    return `One score so far: ${formatScoreAndDate(first)}. Next time, a line will join them up.`;
+  }
+  const count = formatCount(results.length, 'score');
+  const range = `from ${formatScoreAndDate(first)} to ${formatScoreAndDate(latest)}`;
+  return `${count}, ${range}. Lower is better.`;
+}
