@@ -121,6 +121,8 @@ export const deviceSettingsSchema = z.object({
   regionCode: z.string().optional(),
   /** Why the reminder was stored as off against the user's choice. */
   reminderFailure: z.enum(['permission_denied', 'scheduling_failed']).optional(),
+  /** The value of `unreadableValueCount` when the user last dismissed its notice. */
+  dismissedUnreadableValueCount: z.int().min(0).optional(),
 });
 
 export type Rating = z.infer<typeof ratingSchema>;

@@ -1,8 +1,68 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen/screen';
+import { formatDateWithYear } from '../../domain/dates';
+import { useServices } from '../../services/services-context';
+import { exportBackup } from '../../store/actions/backup';
+import { summarizeRecords } from '../../store/backup-summary';
+import { useStore, useStoreState } from '../../store/store-context';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { PictureScreen } from '../../ui/screen/picture-screen';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast/toast-provider';
+import { useLockExemption } from '../app-lock/app-lock-context';
+import { useExclusiveTask } from '../settings/use-exclusive-task';
+import { RecordSummaryCard } from './record-summary-card';
 
-// UNBUILT
+const FAILURE_MESSAGE = 'The export didn’t work. Check your phone has free space, then try again.';
+
+function formatLastExport(date: string | undefined): string {
+  return date ? `Last exported ${formatDateWithYear(date)}` : 'Not exported yet';
+}
+
 export function ExportBackupScreen(): ReactElement {
-  return <Screen title="ExportBackup">{null}</Screen>;
+  const store = useStore();
+  const state = useStoreState();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const runExemptTask = useLockExemption();
+
+  const [shareFile, isSharing] = useExclusiveTask(async () => {
+    try {
+      if ((await runExemptTask(() => exportBackup(store))) === 'cancelled') return;
+      haptics.playSuccess();
+      showToast({ message: 'Your data was exported.' });
+    } catch {
+      showToast({ message: FAILURE_MESSAGE, isError: true });
+    }
+  });
+
+  return (
+    <PictureScreen
+      illustration="harbour"
+      pictureFraction={0.24}
+      footer={<Button label="Export file" icon={Share} isBusy={isSharing} onPress={shareFile} />}
+    >
+      <Text role="heading" variant="display">
+        Keep a copy
+      </Text>
+      <Text color="textMuted">
+        Your data lives only on this phone. With a file, you can restore it on a new one.
+      </Text>
+      <Notice
+        icon={LockOpen}
+        title="The file is not encrypted"
+        message="Anyone who opens it can read it all, even your notes. Keep it somewhere private."
+      />
+      <RecordSummaryCard
+        icon={FileText}
+        title="What goes in the file"
+        subtitle={formatLastExport(state.deviceSettings.lastExportDate)}
+        summary={summarizeRecords(state)}
+      />
+    </PictureScreen>
+  );
 }

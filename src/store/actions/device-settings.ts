@@ -8,3 +8,7 @@ export function setRegion(store: Store, regionCode: string): void {
 export function setAppLockEnabled(store: Store, isAppLockEnabled: boolean): void {
   writeDeviceSettings(store, { isAppLockEnabled });
 }
+
+export function dismissUnreadableValues(store: Store): void {
+  writeDeviceSettings(store, { dismissedUnreadableValueCount: store.state.unreadableValueCount });
+}

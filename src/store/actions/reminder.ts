@@ -7,14 +7,15 @@ import { writeCollection, writeDeviceSettings } from '../write-records';
 
 type ReminderFailure = DeviceSettings['reminderFailure'];
 
+/** The lock screen shows this text, so it must not mention recovery. */
+export const REMINDER_TEXT = { title: 'Wellbeing', body: 'Time for your daily check-in' };
+
 function createNotification(time: string): DailyNotification {
   return {
     id: 'daily-reminder',
     hour: Number(time.slice(0, 2)),
     minute: Number(time.slice(3, 5)),
-    // The lock screen shows this text, so it must not mention recovery.
-    title: 'Wellbeing',
-    body: 'Time for your daily check-in',
+    ...REMINDER_TEXT,
   };
 }
 
