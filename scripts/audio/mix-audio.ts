@@ -7,8 +7,8 @@ import { CHIME_SEC, type VoiceTrack } from './synthesize-voice';
 
 const SAMPLE_RATE = 24_000;
 const BIT_RATE = '40k';
-/** About −3 dBFS, which leaves headroom for the overshoot of MP3 encoding. */
-const LIMITER_AMPLITUDE = 0.7;
+/** About −2.5 dBFS, which leaves headroom for the overshoot of MP3 encoding. */
+const LIMITER_AMPLITUDE = 0.75;
 /** LAME scales its input by 0.95 at this bit rate. */
 const ENCODER_LOSS_DB = 0.45;
 const CHORD_LOOP_SEC = 60;
@@ -16,18 +16,20 @@ const CHORD_LOOP_SEC = 60;
 /** Whole-number frequencies complete their cycles in CHORD_LOOP_SEC, so the loop has no click. */
 const CHORDS_HZ: Record<ExerciseScript['group'], [number, ...number[]]> = {
   letting_go: [196, 294, 392, 490],
-  leaning_in: [176, 264, 352, 396],
+  leaning_in: [132, 198, 264, 330],
   perspective: [220, 330, 440, 550],
 };
 
+// Processing is minimal, because stronger filtering and compression raise the word error rate.
 const VOICE_FILTER = [
   `aresample=${SAMPLE_RATE}`,
   'aformat=sample_fmts=flt',
-  'highpass=frequency=80',
-  'bass=gain=1.5:frequency=250',
-  'treble=gain=-1.5:frequency=7000',
-  'acompressor=threshold=0.1:ratio=2:attack=10:release=150',
+  'highpass=frequency=50',
+  'bass=gain=1:frequency=200',
 ].join(',');
+
+/** Lowers the ambience during speech, whose first formant it would otherwise mask. */
+const DUCKING_FILTER = 'sidechaincompress=threshold=0.008:ratio=3:attack=30:release=2500';
 
 function createChordFilter(frequenciesHz: number[]): string {
   // Each note's level cycles at its own rate, so the chord changes slowly.
@@ -36,14 +38,14 @@ function createChordFilter(frequenciesHz: number[]): string {
       `sin(2*PI*${frequencyHz}*t)*(0.6+0.4*sin(2*PI*${index + 2}*t/${CHORD_LOOP_SEC}))`,
   );
   return (
-    `aevalsrc=0.0022*(${notes.join('+')}):sample_rate=${SAMPLE_RATE}:duration=${CHORD_LOOP_SEC},` +
+    `aevalsrc=0.0018*(${notes.join('+')}):sample_rate=${SAMPLE_RATE}:duration=${CHORD_LOOP_SEC},` +
     `aloop=loop=-1:size=${CHORD_LOOP_SEC * SAMPLE_RATE}`
   );
 }
 
 function createNoiseFilter(): string {
   return (
-    `anoisesrc=color=pink:amplitude=0.012:seed=1:sample_rate=${SAMPLE_RATE},` +
+    `anoisesrc=color=pink:amplitude=0.005:seed=1:sample_rate=${SAMPLE_RATE},` +
     'highpass=frequency=120,lowpass=frequency=900,tremolo=f=0.1:d=0.5'
   );
 }
@@ -60,11 +62,12 @@ function createMixFilter(group: ExerciseScript['group'], durationSec: number): s
   const chordHz = CHORDS_HZ[group];
   const closingChimeSec = durationSec - CHIME_SEC;
   return [
-    `[0]${VOICE_FILTER}[voice]`,
+    `[0]${VOICE_FILTER},asplit[voice][sidechain]`,
     `${createChordFilter(chordHz)}[chord]`,
     `${createNoiseFilter()}[noise]`,
     `[chord][noise]amix=normalize=0,afade=type=in:duration=3,` +
-      `afade=type=out:start_time=${closingChimeSec}:duration=${CHIME_SEC}[ambience]`,
+      `afade=type=out:start_time=${closingChimeSec}:duration=${CHIME_SEC}[constant]`,
+    `[constant][sidechain]${DUCKING_FILTER}[ambience]`,
     `${createChimeFilter(chordHz[0] * 3, 0.3)}[opening]`,
     `${createChimeFilter(chordHz[0] * 2, closingChimeSec)}[closing]`,
     '[voice][ambience][opening][closing]amix=inputs=4:duration=first:normalize=0',
