@@ -28,6 +28,11 @@ body {
   scrollbar-width: none;
 }
 
+/* The app draws its own focus border around a text field. */
+#root [dir='auto']:is(input, textarea) {
+  outline: none;
+}
+
 /* Narrower windows show the app at full size, as a phone or a tablet would. */
 @media (min-width: 1025px) {
   body {
