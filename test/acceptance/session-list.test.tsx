@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { sessions } from '../../src/content/sessions';
 import { updateProfile } from '../../src/store/actions/profile';
 import { advanceClock, advanceTimers, readStoredState, renderApp } from '../render-app';
 import { completeWeek, completeWeeks, viewSteps } from '../seed-sessions';
-import { openTab, pressButton, pressButtonTwice } from '../user-actions';
+import { openTab, pressButton, pressButtonTwice, pressControl } from '../user-actions';
 
 const getOpenWeeks = () =>
   screen
@@ -18,6 +19,63 @@ async function openSessionList(options?) {
   return services;
 }
 
+/** Starts the featured session, and reads it from its first step to "Mark complete". */
+async function completeFeaturedSession({ week, steps }) {
+  await pressButton(`Start week ${week}`);
+  for (let stepIndex = 1; stepIndex < steps.length; stepIndex++) await pressButton('Next');
+  await pressButton('Mark complete');
+}
+
+test('acceptance check 3: week 2 unlocks seven days after week 1 is completed', async () => {
+  const services = await openSessionList({ now: '2027-01-14T09:30' });
+  await completeFeaturedSession(sessions[0]);
+  await pressButton('Keep going');
+  expect(screen.getAllByText('Week 2 · Opens Thursday 21 Jan')).toHaveLength(2);
+  expect(getOpenWeeks()).toEqual([1]);
+  await advanceClock(services, { days: 7 });
+  expect(screen.getByRole('button', { name: /^Week 2 · Ready to start/ })).toBeOnTheScreen();
+});
+
+test('acceptance check 4: group week 5 opens weeks 1 to 5', async () => {
+  await renderApp();
+  await pressButton('Settings');
+  await pressButton(/^Programme,/);
+  await pressControl('radio', /^With a group/);
+  await pressControl('radio', 'Week 5');
+  await pressButton('Save');
+  await pressButton('Go back');
+  await openTab('Sessions');
+  expect(getOpenWeeks()).toEqual([1, 2, 3, 4, 5]);
+});
+
+test('a self-help user reaches each session milestone over twelve weeks', async () => {
+  const milestonesByWeek = {
+    1: 'Your first session',
+    4: 'Four sessions',
+    12: 'All twelve sessions',
+  };
+  const services = await openSessionList();
+  for (const session of sessions) {
+    await completeFeaturedSession(session);
+    const milestoneTitle = milestonesByWeek[session.week];
+    if (milestoneTitle) {
+      expect(screen.getByRole('heading', { name: milestoneTitle })).toBeOnTheScreen();
+      await pressButton('Keep going');
+    }
+    expect(screen.getByText(`${session.week} of 12 complete`)).toBeOnTheScreen();
+    await advanceClock(services, { days: 7 });
+  }
+  expect(screen.getByRole('heading', { name: 'Look how far you’ve come' })).toBeOnTheScreen();
+});
+
+test('"Mark complete" leads to the list when the session was opened from Today', async () => {
+  await renderApp({ seed: (store) => viewSteps(store, 1) });
+  await pressButton(/^Week 1 · In progress/);
+  await pressButtonTwice('Mark complete');
+  await pressButton('Keep going');
+  expect(screen.getByRole('tab', { name: 'Sessions' })).toBeSelected();
+});
+
 describe('the Sessions tab', () => {
   test('opens only week 1 for a new self-help user', async () => {
     await openSessionList();
@@ -26,7 +84,7 @@ describe('the Sessions tab', () => {
 
   test('says which week must come before a locked week', async () => {
     await openSessionList();
-    expect(screen.getByText('Week 3 · Opens 7 days after week 2')).toBeOnTheScreen();
+    expect(screen.getByText('Week 3 · Opens after week 2')).toBeOnTheScreen();
   });
 
   test('says that a later week opens with the group', async () => {
@@ -57,7 +115,7 @@ describe('the Sessions tab', () => {
 
   test('counts calendar days to the unlock date when the clocks go back', async () => {
     await openSessionList({ now: '2027-10-25T00:30', seed: (store) => completeWeek(store, 1) });
-    expect(screen.getAllByText('Week 2 · Opens Monday 1 November')).toHaveLength(2);
+    expect(screen.getAllByText('Week 2 · Opens Monday 1 Nov')).toHaveLength(2);
   });
 
   test('unlocks the next week at midnight while the app is open', async () => {
@@ -89,7 +147,7 @@ describe('the next session on Today', () => {
 
   test('leads to the list while the next week is locked', async () => {
     await renderApp({ seed: (store) => completeWeek(store, 1) });
-    await pressButton('Week 2 · Opens Thursday 21 January. Anchor points');
+    await pressButton('Week 2 · Opens Thursday 21 Jan. Anchor points');
     expect(screen.getByRole('heading', { name: 'All weeks' })).toBeOnTheScreen();
   });
 

@@ -21,7 +21,7 @@ import {
   testOnAndroid,
 } from '../user-actions';
 
-const STEP_NUMBERS = { safety: 2, reflection: 4, skill: 5, links: 9, challenge: 10 };
+const STEP_NUMBERS = { safety: 2, reflection: 4, skill: 5, audio: 7, links: 9, challenge: 10 };
 const REFLECTION_ID = 'week-01-cost-of-avoiding';
 const QUESTION = 'What did it give you, and what has it cost?';
 const ANSWER = 'Café, "ok" \\ ŵ 🙂\nIt cost me sleep.';
@@ -211,6 +211,15 @@ describe('a reflection', () => {
     expect(screen.getByLabelText(QUESTION).props.value).toBe(ANSWER);
   });
 
+  test('closes the discard question when Retry succeeds', async () => {
+    const services = await typeAnswer({ isWriteFailing: true });
+    await advanceTimers(services, 2);
+    await pressButton('Close');
+    services.storage.restoreWrites();
+    await pressButton('Retry');
+    expect(screen.queryByText('Your answer didn’t save')).not.toBeOnTheScreen();
+  });
+
   test('can be discarded after a failed write', async () => {
     await typeAnswer({ isWriteFailing: true });
     await pressButton('Close');
@@ -228,6 +237,16 @@ describe('a skill or audio step', () => {
     expect(screen.getByText('Practised today')).toBeOnTheScreen();
   });
 
+  test('shows that the exercise was practised after it is played', async () => {
+    const services = await openStep(STEP_NUMBERS.audio);
+    await pressButton('Listen now');
+    await flushUpdates(() => services.audio.props.onLoad(300));
+    services.clock.advance({ seconds: 300 });
+    await flushUpdates(() => services.audio.props.onEnd());
+    await pressButton('Done');
+    expect(screen.getByText('Practised today')).toBeOnTheScreen();
+  });
+
   test('does not show a skill as practised after it is closed early', async () => {
     await openStep(STEP_NUMBERS.skill);
     await pressButton('Try it now');
@@ -235,14 +254,8 @@ describe('a skill or audio step', () => {
     expect(screen.getByRole('button', { name: 'Try it now' })).toBeOnTheScreen();
   });
 
-  test('opens the player', async () => {
-    const services = await openStep(7);
-    await pressButton('Listen now');
-    expect(services.audio.isMounted).toBe(true);
-  });
-
   test('shows the date of an earlier listen', async () => {
-    await openStep(7, {
+    await openStep(STEP_NUMBERS.audio, {
       seed(store, { clock }) {
         clock.setTime('2026-12-30T20:00');
         logPractice(store, { id: 'listen', kind: 'exercise', refId: 'driving-the-bus' });

@@ -6,6 +6,7 @@ import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Tint } from '../../ui/tokens';
+import { useIsNarrowLayout } from '../skills/use-is-narrow-layout';
 
 interface ActivityCardProps {
   icon: LucideIcon;
@@ -23,6 +24,8 @@ export function ActivityCard({
   title,
   children,
 }: ActivityCardProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const titleText = <Text variant="heading">{title}</Text>;
   return (
     <Card>
       <Row>
@@ -31,9 +34,10 @@ export function ActivityCard({
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>
-          <Text variant="heading">{title}</Text>
+          {!isNarrow && titleText}
         </Column>
       </Row>
+      {isNarrow && titleText}
       {children}
     </Card>
   );

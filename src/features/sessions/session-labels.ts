@@ -1,5 +1,5 @@
 import type { Session } from '../../content/sessions';
-import { countDaysBetween, formatLongDate } from '../../domain/dates';
+import { countDaysBetween, formatShortDate, formatWeekday } from '../../domain/dates';
 import { getResumeStepIndex } from '../../domain/session-progress';
 import type { SessionLock, SessionStatus } from '../../domain/session-status';
 
@@ -8,9 +8,9 @@ function formatLock(lock: SessionLock, currentDate: string): string {
     case 'unlock_date':
       return countDaysBetween(currentDate, lock.unlockDate) === 1
         ? 'Opens tomorrow'
-        : `Opens ${formatLongDate(lock.unlockDate, currentDate)}`;
+        : `Opens ${formatWeekday(lock.unlockDate)} ${formatShortDate(lock.unlockDate)}`;
     case 'previous_week':
-      return `Opens 7 days after week ${lock.previousWeek}`;
+      return `Opens after week ${lock.previousWeek}`;
     case 'group_week':
       return 'Opens with your group';
   }

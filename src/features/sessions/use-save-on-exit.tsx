@@ -8,12 +8,14 @@ import { useStore } from '../../store/store-context';
 import { ConfirmSheet } from '../../ui/sheet/confirm-sheet';
 
 /** Writes `draft` before the screen closes. If that fails, returns a sheet that asks to discard it. */
-export function useSaveOnExit(draft: SessionProgress, isEnabled: boolean): ReactNode {
+export function useSaveOnExit(draft: SessionProgress, hasUnsavedText: boolean): ReactNode {
   const navigation = useNavigation();
   const store = useStore();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  // A retry can succeed while the sheet is open.
+  if (blockedAction && !hasUnsavedText) setBlockedAction(undefined);
 
-  usePreventRemove(isEnabled, ({ data }) => {
+  usePreventRemove(hasUnsavedText, ({ data }) => {
     try {
       saveSessionDraft(store, draft);
       navigation.dispatch(data.action);

@@ -55,14 +55,13 @@ export function useSessionDraft(
     void saveDraft();
   }
 
+  const discardSheet = useSaveOnExit(draft, hasUnsavedText);
   const handleStepChange = useEffectEvent(saveDraft);
   useEffect(() => void handleStepChange(), [visibleStepId]);
-  useInterval(runAutosave, AUTOSAVE_INTERVAL_MS, isAutosavePending);
+  useInterval(runAutosave, AUTOSAVE_INTERVAL_MS, isAutosavePending && !discardSheet);
   useAppStatus(() => {
     if (hasUnsavedText) runAutosave();
   });
-
-  const discardSheet = useSaveOnExit(draft, hasUnsavedText);
 
   const unsavedState = isAutosavePending ? 'pending' : 'failed';
   return {

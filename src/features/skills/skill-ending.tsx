@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { URGE_SKILL_ID, type Skill } from '../../content/skills';
 import { Button, ButtonRow } from '../../ui/button';
@@ -20,15 +20,24 @@ import { useIsNarrowLayout } from './use-is-narrow-layout';
 
 const URGE_ENDING = {
   heading: 'Still strong?',
-  message: 'That can happen, and you haven’t done it wrong. Pick your next move.',
-  haloDiameter: 112,
+  message: 'If the urge is still here, you haven’t done it wrong. Pick your next move.',
 };
 
 const DEFAULT_ENDING = {
   heading: 'You made the time',
   message: 'You may feel different, or just the same. Either way, it counts.',
-  haloDiameter: 220,
 };
+
+function SkillEmblem({ skill, diameter }: { skill: Skill; diameter: number }): ReactElement {
+  return (
+    <Column align="center">
+      <HaloCircle diameter={diameter} />
+      <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+        <Icon icon={SKILL_ICONS[skill.icon]} color="onPrimary" size={diameter * 0.3} />
+      </Column>
+    </Column>
+  );
+}
 
 interface SkillEndingProps {
   skill: Skill;
@@ -40,7 +49,7 @@ export function SkillEnding({ skill, isLogged, onRestart }: SkillEndingProps): R
   const closeScreen = useCloseScreen();
   const isNarrow = useIsNarrowLayout();
   const isUrgeSkill = skill.id === URGE_SKILL_ID;
-  const { heading, message, haloDiameter } = isUrgeSkill ? URGE_ENDING : DEFAULT_ENDING;
+  const { heading, message } = isUrgeSkill ? URGE_ENDING : DEFAULT_ENDING;
   useAnnouncement(`${heading} ${message}`);
 
   const footer = isUrgeSkill ? (
@@ -55,15 +64,11 @@ export function SkillEnding({ skill, isLogged, onRestart }: SkillEndingProps): R
   return (
     <SkillFrame title={skill.title} footer={footer}>
       <Column gap="xl" justify="center" style={styles.stage}>
-        <Column gap="sm" align="center">
-          {!isNarrow && (
-            <View>
-              <HaloCircle diameter={haloDiameter} />
-              <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-                <Icon icon={SKILL_ICONS[skill.icon]} color="onPrimary" size={haloDiameter * 0.3} />
-              </Column>
-            </View>
-          )}
+        {/* In a narrow layout, the emblem would push the urge options out of view. */}
+        {!(isUrgeSkill && isNarrow) && (
+          <SkillEmblem skill={skill} diameter={isUrgeSkill || isNarrow ? 112 : 220} />
+        )}
+        <Column gap="sm">
           <Text role="heading" variant="display" align="center">
             {heading}
           </Text>

@@ -28,14 +28,18 @@ function GradientBackdrop(): ReactElement {
 interface SkillFrameProps {
   title: string;
   footer: ReactNode;
+  /** A new value scrolls back to the top. */
+  scrollKey?: number;
   children: ReactNode;
 }
 
-export function SkillFrame({ title, footer, children }: SkillFrameProps): ReactElement {
+export function SkillFrame({ title, footer, scrollKey, children }: SkillFrameProps): ReactElement {
   return (
     <ScreenFrame backdrop={<GradientBackdrop />} footer={footer}>
       <ScreenHeader title={title} exit="close" />
-      <ScrollContent gap="lg">{children}</ScrollContent>
+      <ScrollContent key={scrollKey} gap="lg">
+        {children}
+      </ScrollContent>
     </ScreenFrame>
   );
 }

@@ -15,10 +15,11 @@ import { useIsNarrowLayout } from './use-is-narrow-layout';
 const gridSkills = skills.filter(({ id }) => id !== URGE_SKILL_ID);
 
 function UrgeCard({ onStart }: { onStart: () => void }): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <PictureCard illustration="wave" pictureHeight={140}>
-      <Row wrap justify="space-between">
-        <Column gap="xxs" style={styles.urgeText}>
+    <PictureCard illustration="wave" pictureHeight={isNarrow ? 110 : 140}>
+      <Row wrap>
+        <Column gap="xxs" style={isNarrow ? styles.fullWidth : styles.urgeText}>
           <Text role="heading" variant="heading">
             Having an urge?
           </Text>
@@ -26,7 +27,13 @@ function UrgeCard({ onStart }: { onStart: () => void }): ReactElement {
             Ride the wave with a guide
           </Text>
         </Column>
-        <Button label="Start" accessibleName="Start Ride the urge" isCompact onPress={onStart} />
+        <Button
+          label="Start"
+          accessibleName="Start Ride the urge"
+          isCompact
+          grow={isNarrow ? 1 : 0}
+          onPress={onStart}
+        />
       </Row>
     </PictureCard>
   );
@@ -72,7 +79,7 @@ export function SkillList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  urgeText: { maxWidth: '100%' },
+  urgeText: { flex: 1 },
   fullWidth: { width: '100%' },
   // Under half, to leave space for the gap; the two cards then grow to fill their row.
   halfWidth: { flexBasis: '40%', flexGrow: 1 },

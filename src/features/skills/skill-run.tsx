@@ -6,17 +6,32 @@ import { StyleSheet } from 'react-native';
 
 import type { Skill } from '../../content/skills';
 import { Button, ButtonRow } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { StepProgress } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { typography } from '../../ui/tokens';
+import { spacing, typography } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
 import { BreathingCircle } from './breathing-circle';
 import { SkillFrame } from './skill-frame';
 import { SkillSupport } from './skill-support';
 import { useIsNarrowLayout } from './use-is-narrow-layout';
-import { useSkillTimer } from './use-skill-timer';
+import { useSkillTimer, type SkillTimerControls } from './use-skill-timer';
+
+/** Has no label in a narrow layout, where two rows of buttons would cover the instruction. */
+function PauseButton({ timer }: { timer: SkillTimerControls }): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const buttonProps = timer.isRunning
+    ? { label: 'Pause', icon: Pause, onPress: timer.pause }
+    : { label: 'Resume', icon: Play, onPress: timer.resume };
+  if (!isNarrow) return <Button {...buttonProps} variant="secondary" grow={1} />;
+  return (
+    <Column justify="center">
+      <IconButton {...buttonProps} color="onPrimaryMuted" background="primaryMuted" />
+    </Column>
+  );
+}
 
 interface SkillRunProps {
   skill: Skill;
@@ -27,7 +42,7 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
   const timer = useSkillTimer(skill);
   const isFocused = useIsFocused();
   const isNarrow = useIsNarrowLayout();
-  const { stepIndex, isRunning, goToStep } = timer;
+  const { stepIndex, goToStep } = timer;
   const stepCount = skill.steps.length;
   const stepLabel = `Step ${stepIndex + 1} of ${stepCount}`;
   const [heading, instruction] = skill.steps[stepIndex]?.split('\n') ?? [];
@@ -43,15 +58,10 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
   return (
     <SkillFrame
       title={skill.title}
+      scrollKey={isNarrow ? stepIndex : undefined}
       footer={
         <ButtonRow>
-          <Button
-            label={isRunning ? 'Pause' : 'Resume'}
-            icon={isRunning ? Pause : Play}
-            variant="secondary"
-            grow={1}
-            onPress={isRunning ? timer.pause : timer.resume}
-          />
+          <PauseButton timer={timer} />
           <Button
             label={stepIndex === stepCount - 1 ? 'Finish' : 'Next step'}
             grow={1}
@@ -63,8 +73,8 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
       <StepProgress label={stepLabel} value={stepIndex + 1} max={stepCount} />
       <Column gap="xl" justify="center" style={[styles.stage, isNarrow && styles.textFirst]}>
         <BreathingCircle skill={skill} timer={timer} />
-        <Column gap="sm" style={styles.stepText}>
-          <Text role="heading" variant={isNarrow ? 'title' : 'display'} align="center">
+        <Column gap="sm" style={!isNarrow && styles.stepText}>
+          <Text role="heading" variant="display" align="center">
             {heading}
           </Text>
           <Text align="center">{instruction}</Text>
@@ -78,7 +88,7 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
   // When the content scrolls, the instruction matters more than the circle.
-  textFirst: { flexDirection: 'column-reverse' },
+  textFirst: { flexDirection: 'column-reverse', gap: spacing.sm },
   // Reserves the height of a typical step, so that the circle stays still when the step changes.
-  stepText: { minHeight: typography.body.lineHeight * 5 },
+  stepText: { minHeight: typography.body.lineHeight * 6 },
 });
