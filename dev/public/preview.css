@@ -33,6 +33,11 @@ body {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 /* Narrower windows show the app at full size, as a phone or a tablet would. */
 @media (min-width: 1025px) {
   body {

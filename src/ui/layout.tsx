@@ -20,7 +20,9 @@ export function Column({
   ...viewProps
 }: LayoutProps): ReactElement {
   const layoutStyle = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View {...viewProps} style={[layoutStyle, fill && styles.fill, style]} />;
+  return (
+    <View {...viewProps} style={StyleSheet.flatten([layoutStyle, fill && styles.fill, style])} />
+  );
 }
 
 export function Row({

@@ -103,7 +103,10 @@ export function SwitchRow({
         )}
       </Column>
       <Switch
-        aria-label={label}
+        // Switch does not translate aria-* props on the phone.
+        accessible
+        accessibilityLabel={label}
+        accessibilityState={{ checked: value }}
         value={value}
         onValueChange={onChange}
         hitSlop={spacing.md}

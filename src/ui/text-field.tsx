@@ -12,6 +12,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'maxLength'
   isInvalid?: boolean;
   /** Shown inside the box, such as "45 / 1,000". The form enforces the limit, so no text is cut. */
   counter?: string;
+  /** Lets one long line wrap and grow. Return still submits. */
+  isWrapping?: boolean;
   inputComponent?: ComponentType<TextInputProps>;
 }
 
@@ -20,6 +22,7 @@ export function TextBox({
   label,
   isInvalid,
   counter,
+  isWrapping,
   inputComponent: Input = TextInput,
   onFocus,
   onBlur,
@@ -36,6 +39,8 @@ export function TextBox({
         selectionColor={colors.primary}
         maxFontSizeMultiplier={maxFontScale.text}
         importantForAutofill="no"
+        multiline={isWrapping}
+        submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

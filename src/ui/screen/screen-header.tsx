@@ -49,7 +49,7 @@ export function ScreenHeader({
             role="heading"
             variant={titleVariant}
             color={titleColor}
-            maxFontSizeMultiplier={maxFontScale.bar}
+            maxFontSizeMultiplier={titleVariant === 'display' ? 1 : maxFontScale.bar}
           >
             {title}
           </Text>

@@ -23,6 +23,7 @@ interface SheetParts {
   subtitle?: string;
   titleRef?: Ref<View>;
   footer?: ReactNode;
+  onFooterHeightChange: (height: number) => void;
   close: () => void;
 }
 
@@ -64,10 +65,13 @@ export function SheetHeader(): ReactElement {
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   const styles = useStyles();
   const footerStyle = useFooterStyle();
-  const { footer } = useSheetParts();
+  const { footer, onFooterHeightChange } = useSheetParts();
   return (
     <BottomSheetFooter {...props}>
-      <View style={Boolean(footer) && styles.footer}>
+      <View
+        style={Boolean(footer) && styles.footer}
+        onLayout={(event) => onFooterHeightChange(event.nativeEvent.layout.height)}
+      >
         <View style={footerStyle}>
           <ToastOutlet />
           {footer}

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -68,6 +68,7 @@ function OpenSheet({
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const titleRef = useRef<View>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   function close(): void {
     Keyboard.dismiss();
@@ -89,7 +90,14 @@ function OpenSheet({
   // A keyboard opened by the screen below would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
 
-  const parts = { title: isTitleHidden ? undefined : title, subtitle, titleRef, footer, close };
+  const parts = {
+    title: isTitleHidden ? undefined : title,
+    subtitle,
+    titleRef,
+    footer,
+    onFooterHeightChange: setFooterHeight,
+    close,
+  };
   return (
     <Animated.View
       role="dialog"
@@ -118,7 +126,6 @@ function OpenSheet({
         >
           <BottomSheetScrollView
             ref={scrollRef}
-            enableFooterMarginAdjustment
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             onLayout={revealTextField}
@@ -127,6 +134,8 @@ function OpenSheet({
             <Column gap="lg" style={[gutterStyle, styles.content]}>
               {children}
             </Column>
+            {/* The footer covers the end of the content, and grows with a toast. */}
+            <View style={{ height: footerHeight }} />
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetPartsContext>
