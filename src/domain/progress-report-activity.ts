@@ -103,6 +103,10 @@ export function buildChallengeSection(records: UserRecords, range: DateRange): R
   };
 }
 
+function formatTimes(count: number): string {
+  return count === 1 ? 'once' : formatCount(count, 'time');
+}
+
 export function buildPracticeSection(
   { practiceLogs }: UserRecords,
   range: DateRange,
@@ -124,10 +128,10 @@ export function buildPracticeSection(
   const dayCount = new Set(logs.map(getPracticeDate)).size;
   return {
     title,
-    summary: `Practised ${formatCount(logs.length, 'time')}, on ${formatCount(dayCount, 'day')}.`,
+    summary: `Practised ${formatTimes(logs.length)}, on ${formatCount(dayCount, 'day')}.`,
     rows: usedPractices
       .slice(0, MAX_PRACTICE_ROW_COUNT)
-      .map(({ label, count }) => ({ label, value: formatCount(count, 'time') })),
+      .map(({ label, count }) => ({ label, value: formatTimes(count) })),
     footnote:
       usedPractices.length > MAX_PRACTICE_ROW_COUNT
         ? `The list shows the ${MAX_PRACTICE_ROW_COUNT} used most.`

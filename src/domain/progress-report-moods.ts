@@ -74,15 +74,17 @@ export function buildMoodSection(
   if (average === undefined) return { title, summary: 'No check-ins in this period.', rows: [] };
   const daysPerPoint = getDaysPerPoint(range);
   const pointMeaning = daysPerPoint === 1 ? 'one day' : `an average over ${daysPerPoint} days`;
+  const rows = countTags(entries)
+    .slice(0, MAX_TAG_ROW_COUNT)
+    .map(({ tag, count }) => ({ label: tag, value: formatCount(count, 'day') }));
+  const rowMeaning = rows.length > 0 ? ' The list shows the most common feelings.' : '';
   return {
     title,
     summary: `Average ${average} out of 5. Checked in on ${formatNumber(entries.length)} of ${formatCount(countRangeDays(range), 'day')}.`,
     highlight: { value: `${average} / 5`, label: 'Average mood' },
     chart: buildMoodChart(entries, range, content),
-    rows: countTags(entries)
-      .slice(0, MAX_TAG_ROW_COUNT)
-      .map(({ tag, count }) => ({ label: tag, value: formatCount(count, 'day') })),
-    footnote: `Higher is better. Each point is ${pointMeaning}. A gap means no check-in.`,
+    rows,
+    footnote: `Each point is ${pointMeaning}, and a gap means no check-in.${rowMeaning}`,
   };
 }
 

@@ -32,7 +32,11 @@ function getChoiceOptions(startDate: string | undefined, lapseDate: string): Cho
   const newStart = `It starts from ${formatDateWithYear(lapseDate)}.`;
   if (!startDate) {
     return [
-      { choice: 'keep_date', label: 'Carry on without a count', description: 'Nothing changes.' },
+      {
+        choice: 'keep_date',
+        label: 'Carry on without a count',
+        description: 'Just take each day as it comes.',
+      },
       { choice: 'start_new_count', label: 'Start counting days', description: newStart },
     ];
   }
@@ -81,14 +85,24 @@ export function CountChoiceStep({
   });
 
   return (
-    <Screen gap="xl" onExit={onBack} footer={<Button label="Save" onPress={saveLapse} />}>
+    <Screen
+      gap="xl"
+      onExit={onBack}
+      footer={
+        <>
+          <FieldError
+            message={hasSubmitted && !draft.choice ? 'Pick one option first.' : undefined}
+          />
+          <Button label="Save" onPress={saveLapse} />
+        </>
+      }
+    >
       <StepHeading
         stepNumber={3}
         title={startDate ? 'What about your count?' : 'Would a count help?'}
         message="There is no right answer. Pick what helps you keep going."
       />
       <Column role="radiogroup" aria-label="Your count" gap="sm">
-        <FieldError message={hasSubmitted && !draft.choice ? 'Pick one of these.' : undefined} />
         {getChoiceOptions(startDate, date).map(({ choice, label, description }) => (
           <OptionCard
             key={choice}
@@ -102,7 +116,7 @@ export function CountChoiceStep({
       <DateTimeField
         mode="date"
         label="When was the lapse?"
-        hint="This is private. It stays out of reports unless you add it."
+        hint="It stays private unless you share it."
         value={date}
         initialValue={date}
         minimumDate={minimumDate}

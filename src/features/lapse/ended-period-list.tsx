@@ -19,7 +19,7 @@ export function EndedPeriodList({ periods }: { periods: RecoveryPeriod[] }): Rea
   const visiblePeriods = periods.slice(-visibleCount).reverse();
   return (
     <>
-      <SectionHeader title="Earlier counts" detail="They still count" />
+      <SectionHeader title="Earlier counts" detail="Yours to keep" />
       <Card>
         {visiblePeriods.map((period, index) => (
           <Fragment key={index}>

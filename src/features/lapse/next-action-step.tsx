@@ -24,11 +24,11 @@ import { StepHeading } from './step-heading';
 import { ToleranceNotice } from './tolerance-notice';
 
 function describeSavedChoice(choice: CountChoice, startDate: string | undefined): string {
-  if (!startDate) return 'Saved. You’re carrying on without a count.';
+  if (!startDate) return 'You’re carrying on without a count.';
   const formattedDate = formatDateWithYear(startDate);
   return choice === 'keep_date'
-    ? `Saved. Your count carries on from ${formattedDate}.`
-    : `Saved. Your new count starts from ${formattedDate}.`;
+    ? `Your count carries on from ${formattedDate}.`
+    : `Your new count starts on ${formattedDate}.`;
 }
 
 function TellSomeoneCard(): ReactElement {
@@ -70,14 +70,14 @@ export function NextActionStep({ savedChoice }: { savedChoice?: CountChoice }): 
   return (
     <PictureScreen
       illustration="sunrise_path"
-      pictureFraction={0.24}
+      pictureFraction={0.27}
       exit="close"
       footer={<Button label="Done" onPress={closeScreen} />}
     >
       <StepHeading
         stepNumber={4}
         title="One small step"
-        message="You don’t have to fix it all today. Just pick one thing."
+        message="You don’t have to fix it all today."
       />
       {savedChoice && (
         <Notice
@@ -87,6 +87,7 @@ export function NextActionStep({ savedChoice }: { savedChoice?: CountChoice }): 
         />
       )}
       <TellSomeoneCard />
+      <ToleranceNotice />
       <LinkCard
         icon={Waves}
         title="Having an urge?"
@@ -102,7 +103,6 @@ export function NextActionStep({ savedChoice }: { savedChoice?: CountChoice }): 
         // `pop` returns to that screen if the flow was opened from it.
         onPress={() => navigation.navigate('RecoveryPeriods', undefined, { pop: true })}
       />
-      <ToleranceNotice />
     </PictureScreen>
   );
 }

@@ -31,8 +31,8 @@ export function ReassuranceStep({ onBack, onNext }: ReassuranceStepProps): React
     >
       <StepHeading
         stepNumber={2}
-        title="You came back. That matters."
-        message="Lots of people have a lapse along the way. It’s something that happened. It isn’t who you are."
+        title="It took courage to come here"
+        message="Lots of people have a lapse on the way. It’s something that happened, and it isn’t who you are."
       />
       <Card tint="accent">
         <Text variant="quote">

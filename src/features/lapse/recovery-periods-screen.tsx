@@ -39,13 +39,18 @@ export function RecoveryPeriodsScreen({
   const profile = useProfile();
   const startDate = profile.recoveryStartDate;
   const endedPeriods = getEndedPeriods(profile);
+  const hasEndedPeriods = endedPeriods.length > 0;
   const setCounterVisible = useSaveHandler((isVisible: boolean) =>
     updateProfile(store, { isCounterHidden: !isVisible }),
   );
   const openStartDateForm = (): void => navigation.navigate('StartDateForm');
 
   return (
-    <PictureScreen title="Your days" illustration="sunrise_path" pictureFraction={0.28}>
+    <PictureScreen
+      title="Your days"
+      illustration="sunrise_path"
+      pictureFraction={hasEndedPeriods ? 0.28 : 0.42}
+    >
       {startDate ? (
         <CurrentCount dayCount={countPeriodDays({ startDate, endDate: currentDate })} />
       ) : (
@@ -61,7 +66,7 @@ export function RecoveryPeriodsScreen({
           <Button label="Set a start date" icon={CalendarHeart} onPress={openStartDateForm} />
         </Column>
       )}
-      {endedPeriods.length > 0 && (
+      {hasEndedPeriods && (
         <Card tint="accent" gap="xxs">
           <Text variant="title">
             {formatCount(countTotalRecoveryDays(profile, currentDate), 'day')} in total
@@ -90,7 +95,7 @@ export function RecoveryPeriodsScreen({
         </ListGroup>
       )}
       <LapseLink />
-      {endedPeriods.length > 0 && <EndedPeriodList periods={endedPeriods} />}
+      {hasEndedPeriods && <EndedPeriodList periods={endedPeriods} />}
     </PictureScreen>
   );
 }

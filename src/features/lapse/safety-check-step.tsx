@@ -25,7 +25,7 @@ export function SafetyCheckStep({ onNext }: { onNext: () => void }): ReactElemen
       <StepHeading
         stepNumber={1}
         title="Are you safe right now?"
-        message="That comes first. The rest can wait."
+        message="Check the four risks below first."
       />
       {emergency.map((contact) => (
         <EmergencyCard key={contact.number} contact={contact} />

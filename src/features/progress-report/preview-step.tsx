@@ -17,7 +17,7 @@ import { PreviewList } from './preview-list';
 import { REPORT_CONTENT } from './report-content';
 import { useShareReport } from './use-share-report';
 
-const FAILURE_MESSAGE = 'That didn’t work, and nothing was sent. Please try again.';
+const FAILURE_MESSAGE = 'Sorry, nothing was sent. Please try again.';
 
 interface PreviewStepProps {
   options: ReportOptions;

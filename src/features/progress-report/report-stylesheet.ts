@@ -11,7 +11,7 @@ const PANEL_COLOR = '#EFF3EF';
 
 export const PRINT_CHART_STYLE: ChartStyle = {
   width: 320,
-  height: 92,
+  height: 88,
   fontFamily: 'inherit',
   fontSize: 8,
   lineColor: PRIMARY_COLOR,
@@ -21,7 +21,11 @@ export const PRINT_CHART_STYLE: ChartStyle = {
 
 // The web view that prints cannot load the app's fonts, so these are system fonts.
 export const REPORT_STYLESHEET = markup`
-  @page { size: A4; margin: 40pt; }
+  @page {
+    size: A4;
+    margin: 40pt;
+    @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: ${MUTED_TEXT_COLOR}; font: 8pt sans-serif; }
+  }
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body {
@@ -30,7 +34,7 @@ export const REPORT_STYLESHEET = markup`
     overflow-wrap: anywhere;
   }
   h1, h2, .highlight strong { font-family: Georgia, 'Noto Serif', serif; line-height: 1.15; }
-  h1 { font-size: 26pt; }
+  h1 { font-size: 24pt; }
   h2 { font-size: 13pt; margin-bottom: 2pt; }
 
   header { display: flex; align-items: center; gap: 12pt; padding-bottom: 10pt; border-bottom: 2pt solid ${PRIMARY_COLOR}; }
@@ -43,17 +47,17 @@ export const REPORT_STYLESHEET = markup`
   .highlight { flex: 1; padding: 7pt 10pt; border-radius: 8pt; background: ${PANEL_COLOR}; }
   .highlight strong { display: block; color: ${PRIMARY_COLOR}; font-size: 17pt; }
 
-  section { margin-top: 13pt; }
+  section { margin-top: 12pt; }
   section.short { break-inside: avoid; }
   .heading { margin-bottom: 5pt; break-inside: avoid; break-after: avoid; }
   .columns { display: flex; align-items: flex-start; gap: 14pt; }
-  .chart { flex: none; width: 62%; }
+  .chart { flex: none; width: 60%; }
   .chart svg { display: block; width: 100%; }
   .rows { flex: 1; min-width: 0; }
-  .row { padding: 3pt 0; border-top: 0.5pt solid ${BORDER_COLOR}; break-inside: avoid; }
-  .row-heading { display: flex; justify-content: space-between; gap: 8pt; }
+  .row { padding: 2.5pt 0; border-top: 0.5pt solid ${BORDER_COLOR}; }
+  .row-heading { display: flex; justify-content: space-between; gap: 8pt; break-inside: avoid; }
   .value { flex: none; font-weight: 600; }
-  .text { margin: 3pt 0 4pt; padding-left: 8pt; border-left: 2pt solid ${PRIMARY_COLOR}; white-space: pre-wrap; }
+  .text { margin: 3pt 0 4pt; padding-left: 8pt; border-left: 2pt solid ${PRIMARY_COLOR}; white-space: pre-wrap; break-before: avoid; }
   .footnote { margin-top: 2pt; break-before: avoid; }
   .footnote, .disclaimer { color: ${MUTED_TEXT_COLOR}; font-size: 8pt; }
 `;

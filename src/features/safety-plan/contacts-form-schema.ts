@@ -24,7 +24,7 @@ const contactSchema = z
   })
   .refine((contact) => isContactBlank(contact) || parsePhoneNumber(contact.number) !== undefined, {
     path: ['number'],
-    error: 'Add one phone number, as you would dial it.',
+    error: 'Add one phone number, in digits.',
   });
 
 export const contactsFormSchema = z.object({ contacts: z.array(contactSchema) });

@@ -22,6 +22,7 @@ export function PlanContactRow({ contact }: { contact: SafetyContact }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, minWidth: 84 },
+  // The minimum width aligns the buttons of contacts with short names.
+  name: { minWidth: 90 },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

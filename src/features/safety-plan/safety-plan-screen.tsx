@@ -34,7 +34,7 @@ export function SafetyPlanScreen({ navigation }: StackScreenProps<'SafetyPlan'>)
         </Text>
         <Text color="textMuted">
           {isEmpty
-            ? 'Good ideas go missing in a hard moment. Write yours down now, one small part at a time.'
+            ? 'Good ideas go missing in a hard moment. Write yours down now, a little at a time.'
             : 'You wrote this for a hard moment. Take it one line at a time.'}
         </Text>
       </Column>
