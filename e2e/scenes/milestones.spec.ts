@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { getConsecutiveDates } from '../../src/domain/dates';
 import { MILESTONE_DEFINITIONS } from '../../src/domain/milestones';
 import { recordLapse } from '../../src/store/actions/lapses';
@@ -11,6 +13,10 @@ import { openTab } from '../support/user-actions';
 const profile = { nickname: 'Sam', recoveryStartDate: '2026-11-28' };
 const navigate = (page) => openTab(page, 'Progress', 'Milestones');
 const seedStreak = (store) => seedMoods(store, getConsecutiveDates('2027-01-08', 7), 4);
+
+/** A sheet that opens at launch hides Today from screen readers one render after it appears. */
+const waitForSheet = (page) =>
+  expect(page.getByRole('button', { name: 'Settings' })).toHaveCount(0);
 
 defineScene('milestones', {
   profile,
@@ -53,11 +59,13 @@ defineScene('milestones-all-earned', {
 defineScene('celebration', {
   seed: seedStreak,
   isCelebrationPending: true,
+  navigate: waitForSheet,
   expectedText: 'Seven days of check-ins',
 });
 
 defineScene('celebration-several', {
   profile,
   isCelebrationPending: true,
+  navigate: waitForSheet,
   expectedText: 'You also reached',
 });

@@ -187,7 +187,7 @@ describe('drafts', () => {
     const services = await openSheetWithNote();
     await pressButton('Close');
     await advanceClock(services, { days: 1 });
-    await pressButton(`${DRAFT_LINK} (Yesterday)`);
+    await pressButton(`${DRAFT_LINK} from 14 Jan`);
     await pressButton('Save');
     expect(readEntries(services)).toMatchObject([{ date: TODAY, note: LONG_NOTE.trim() }]);
   });

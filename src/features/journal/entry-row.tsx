@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatRelativeDate, formatWeekdayAndDay } from '../../domain/dates';
 import type { MoodEntry } from '../../domain/records';
@@ -7,10 +6,8 @@ import { PressableCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { MoodFace } from '../../ui/mood-face';
 import { Text } from '../../ui/text';
-import { size, spacing } from '../../ui/tokens';
+import { size } from '../../ui/tokens';
 import { RATING_LABELS } from '../mood/rating-labels';
-
-const NOTE_LINE_COUNT = 4;
 
 interface EntryRowProps {
   entry: MoodEntry;
@@ -27,7 +24,6 @@ export const EntryRow = memo(function EntryRow({
   return (
     <PressableCard
       label={note ? `${summary.join(', ')}. ${note}` : summary.join(', ')}
-      gap="sm"
       onPress={() => onPress(date)}
     >
       <Row>
@@ -41,13 +37,7 @@ export const EntryRow = memo(function EntryRow({
           </Text>
         </Column>
       </Row>
-      {note !== undefined && (
-        <Text variant="secondary" numberOfLines={NOTE_LINE_COUNT} style={styles.note}>
-          {note}
-        </Text>
-      )}
+      {note !== undefined && <Text variant="secondary">{note}</Text>}
     </PressableCard>
   );
 });
-
-const styles = StyleSheet.create({ note: { marginTop: spacing.xxs } });

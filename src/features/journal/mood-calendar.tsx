@@ -65,7 +65,7 @@ export function MoodCalendar({ month, onPressDay }: MoodCalendarProps): ReactEle
   const styles = useStyles();
   const { currentDate, moodEntries } = useStoreState();
   return (
-    <Column gap="sm">
+    <Column>
       <Row aria-hidden gap="none">
         {getWeekDates(currentDate).map((date) => (
           <View key={date} style={styles.cell}>

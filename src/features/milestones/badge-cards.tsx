@@ -21,9 +21,9 @@ function BadgeRow({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Row>
+    <Row wrap>
       <Rosette milestone={badge} isEarned={badge.status === 'earned'} size={BADGE_SIZE} />
-      <Column fill gap="xs">
+      <Column gap="xs" style={styles.details}>
         {children}
       </Column>
     </Row>
@@ -91,4 +91,8 @@ export function SingleBadgeCard({ badge, onPress }: SingleBadgeCardProps): React
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingTop: spacing.xxs } });
+const styles = StyleSheet.create({
+  // Moves below the rosette when large text no longer fits beside it.
+  details: { flexGrow: 1, maxWidth: '100%' },
+  progress: { paddingTop: spacing.xxs },
+});

@@ -76,6 +76,6 @@ export function BadgeGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md, marginHorizontal: -spacing.sm },
-  cell: { width: '33.3%', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  grid: { margin: -spacing.sm },
+  cell: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
 });

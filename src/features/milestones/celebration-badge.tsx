@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,9 +13,8 @@ import type { MilestoneDefinition } from '../../domain/milestones';
 import { durationMs, moodColors, radius } from '../../ui/tokens';
 import { Rosette } from './rosette';
 
-const MAX_BADGE_SIZE = 184;
-/** Leaves room for the message on a short phone. */
-const BADGE_HEIGHT_FRACTION = 0.25;
+/** With its confetti, this is as wide as a sheet's content at 320 points. */
+const BADGE_SIZE = 168;
 const RISE_DISTANCE = 40;
 
 /** `x` and `y` are the final offsets from the badge's centre, as fractions of its size. */
@@ -34,16 +33,15 @@ const CONFETTI = [
 
 interface ConfettiPieceProps {
   piece: (typeof CONFETTI)[number];
-  badgeSize: number;
   progress: SharedValue<number>;
 }
 
-function ConfettiPiece({ piece, badgeSize, progress }: ConfettiPieceProps): ReactElement {
+function ConfettiPiece({ piece, progress }: ConfettiPieceProps): ReactElement {
   const flightStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get()),
     transform: [
-      { translateX: piece.x * badgeSize * progress.get() },
-      { translateY: piece.y * badgeSize * progress.get() },
+      { translateX: piece.x * BADGE_SIZE * progress.get() },
+      { translateY: piece.y * BADGE_SIZE * progress.get() },
       { rotate: `${(piece.degrees + 360) * progress.get()}deg` },
     ],
   }));
@@ -52,7 +50,6 @@ function ConfettiPiece({ piece, badgeSize, progress }: ConfettiPieceProps): Reac
 
 /** The badge rises once and the confetti flies out. Under Reduce Motion both start at rest. */
 export function CelebrationBadge({ milestone }: { milestone: MilestoneDefinition }): ReactElement {
-  const badgeSize = Math.min(MAX_BADGE_SIZE, useWindowDimensions().height * BADGE_HEIGHT_FRACTION);
   const progress = useSharedValue(0);
   const riseStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, 2 * progress.get()),
@@ -71,10 +68,10 @@ export function CelebrationBadge({ milestone }: { milestone: MilestoneDefinition
   return (
     <View style={styles.container}>
       {CONFETTI.map((piece, index) => (
-        <ConfettiPiece key={index} piece={piece} badgeSize={badgeSize} progress={progress} />
+        <ConfettiPiece key={index} piece={piece} progress={progress} />
       ))}
       <Animated.View style={riseStyle}>
-        <Rosette milestone={milestone} isEarned size={badgeSize} />
+        <Rosette milestone={milestone} isEarned size={BADGE_SIZE} />
       </Animated.View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { use, useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getMilestoneMessage } from '../../content/milestone-messages';
 import type { MilestoneDefinition } from '../../domain/milestones';
@@ -8,6 +9,7 @@ import { HelpContext } from '../../ui/help-button';
 import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet/sheet';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { CelebrationBadge } from './celebration-badge';
 import { Rosette } from './rosette';
 
@@ -58,7 +60,7 @@ export function CelebrationSheet({
     >
       <CelebrationBadge milestone={milestone} />
       <Column gap="sm">
-        <Text role="heading" variant="display" align="center">
+        <Text role="heading" variant="display" align="center" style={styles.title}>
           {title}
         </Text>
         <Text color="textMuted" align="center">
@@ -69,3 +71,5 @@ export function CelebrationSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: spacing.xl } });

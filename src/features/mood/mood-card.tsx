@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getSkill } from '../../content/skills';
-import { formatRelativeDate, formatShortDate } from '../../domain/dates';
+import { formatShortDate } from '../../domain/dates';
 import { findLatestDraftDate } from '../../domain/mood-drafts';
 import { getSuggestedSkillId, hasLowestRating } from '../../domain/mood-support';
 import { findMoodEntry } from '../../domain/moods';
 import type { MoodEntry, Rating } from '../../domain/records';
-import { formatCount } from '../../domain/text';
 import { useServices } from '../../services/services-context';
 import { useStoreState } from '../../store/store-context';
 import { TextButton } from '../../ui/button';
@@ -20,6 +18,8 @@ import { Column, Row } from '../../ui/layout';
 import { MoodFace } from '../../ui/mood-face';
 import { useIsSheetOpen } from '../../ui/sheet/sheet-provider';
 import { Text } from '../../ui/text';
+import { formatMinutes } from '../skills/format-minutes';
+import { SKILL_ICONS } from '../skills/skill-icons';
 import { ActionRow } from './action-row';
 import { RatingButtons } from './rating-faces';
 import { RATING_LABELS } from './rating-labels';
@@ -44,12 +44,12 @@ function RatingPrompt({ onSelect }: { onSelect: (rating: Rating) => void }): Rea
 
 function SuggestedSkill({ skillId }: { skillId: string }): ReactElement {
   const navigation = useNavigation();
-  const { title, durationSec } = getSkill(skillId);
+  const { title, icon, durationSec } = getSkill(skillId);
   return (
     <ActionRow
-      icon={CirclePlay}
+      icon={SKILL_ICONS[icon]}
       tint="primary"
-      label={`Try “${title}” for ${formatCount(Math.round(durationSec / 60), 'minute')}`}
+      label={`Try “${title}” for ${formatMinutes(durationSec)}`}
       onPress={() => navigation.navigate('Skill', { skillId })}
     />
   );
@@ -94,7 +94,7 @@ function DraftLink({ onPress }: { onPress: (date: string) => void }): ReactEleme
   const label =
     date === currentDate
       ? 'Finish your unsaved check-in'
-      : `Finish your unsaved check-in (${formatRelativeDate(date, currentDate, formatShortDate)})`;
+      : `Finish your unsaved check-in from ${formatShortDate(date)}`;
   return <ActionRow icon={PencilLine} tint="accent" label={label} onPress={() => onPress(date)} />;
 }
 

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
-import { formatLongDate } from '../../domain/dates';
+import { formatDateWithYear, formatLongDate } from '../../domain/dates';
 import { findMoodDraft } from '../../domain/mood-drafts';
 import { findMoodEntry, MAX_MOOD_NOTE_LENGTH } from '../../domain/moods';
 import type { Rating } from '../../domain/records';
@@ -16,6 +16,7 @@ import { Sheet } from '../../ui/sheet/sheet';
 import { SheetTextField } from '../../ui/sheet/sheet-text-field';
 import { useToast } from '../../ui/toast/toast-provider';
 import { formatLengthCounter } from '../shared/text-schema';
+import { useIsNarrowLayout } from '../skills/use-is-narrow-layout';
 import { DeleteEntrySheet, DiscardDraftSheet } from './confirm-sheets';
 import { RatingPicker } from './rating-faces';
 import { TagPicker } from './tag-picker';
@@ -28,9 +29,19 @@ interface MoodSheetProps {
   onClose: () => void;
 }
 
+/** A narrow layout gets shorter text, because a wrapped header leaves no room above the keyboard. */
+function useSheetHeader(date: string): { title: string; subtitle: string } {
+  const { currentDate } = useStoreState();
+  const isNarrow = useIsNarrowLayout();
+  if (isNarrow) return { title: 'Check in', subtitle: formatDateWithYear(date) };
+  const title = date < currentDate ? 'How was it?' : 'How are you?';
+  return { title, subtitle: formatLongDate(date, currentDate) };
+}
+
 export function MoodSheet({ date, initialRating, onClose }: MoodSheetProps): ReactElement {
   const store = useStore();
-  const { currentDate, moodEntries } = useStoreState();
+  const { moodEntries } = useStoreState();
+  const header = useSheetHeader(date);
   const { haptics } = useServices();
   const { showToast } = useToast();
   const [isDraftRestored] = useState(() => findMoodDraft(store.state, date) !== undefined);
@@ -71,15 +82,10 @@ export function MoodSheet({ date, initialRating, onClose }: MoodSheetProps): Rea
   );
 
   return (
-    <Sheet
-      title={date < currentDate ? 'How was it?' : 'How are you?'}
-      subtitle={formatLongDate(date, currentDate)}
-      footer={footer}
-      onClose={onClose}
-    >
+    <Sheet {...header} footer={footer} onClose={onClose}>
       {isDraftRestored && (
         <Notice
-          message="This is where you left off. It isn’t in your journal yet."
+          message="You haven’t saved this yet."
           action={{ label: 'Discard draft', onPress: () => setConfirmation('discard_draft') }}
         />
       )}

@@ -11,7 +11,7 @@ import { maxFontScale, radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { RATING_LABELS, RATINGS } from './rating-labels';
 
-const MAX_FACE_SIZE = 54;
+const MAX_FACE_SIZE = 52;
 /** At this fraction of the window width, five faces and their rings fit a row at 320 points. */
 const FACE_WIDTH_FRACTION = 0.145;
 const UNSELECTED_SCALE = 0.92;
