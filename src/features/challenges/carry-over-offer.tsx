@@ -38,9 +38,10 @@ function CarryOverCard({ offeredChallenges }: { offeredChallenges: Challenge[] }
   const { showToast } = useToast();
   const { challenges, currentDate } = useStoreState();
   const freeSlotCount = countFreeChallengeSlots(challenges, currentDate);
-  const [preferredIds, setPreferredIds] = useState(() => offeredChallenges.map(({ id }) => id));
-  // Derived on each render, because adding a challenge elsewhere takes a slot.
-  const selectedIds = preferredIds.slice(0, freeSlotCount);
+  const offeredIds = offeredChallenges.map(({ id }) => id);
+  const [preferredIds, setPreferredIds] = useState(offeredIds);
+  // Derived on each render, because other screens add and delete challenges meanwhile.
+  const selectedIds = offeredIds.filter((id) => preferredIds.includes(id)).slice(0, freeSlotCount);
 
   function toggleChallenge(challengeId: string): void {
     haptics.playSelection();
@@ -59,7 +60,7 @@ function CarryOverCard({ offeredChallenges }: { offeredChallenges: Challenge[] }
   const declineOffer = useSaveHandler(() => declineCarryOver(store));
 
   return (
-    <PictureCard illustration="meadow" pictureHeight={104}>
+    <PictureCard illustration="harbour" pictureHeight={136}>
       <Column gap="xs">
         <Text role="heading" variant="title">
           A fresh week

@@ -74,6 +74,7 @@ export function ChallengeFormScreen({ route }: StackScreenProps<'ChallengeForm'>
           name="title"
           label="What small step will you take?"
           maxLength={MAX_CHALLENGE_TITLE_LENGTH}
+          isWrapping
           returnKeyType="done"
         />
         {!original && (

@@ -1,8 +1,5 @@
-import { MAX_ACTIVE_CHALLENGE_COUNT } from '../../domain/challenges';
 import type { Challenge } from '../../domain/records';
 import { formatCount } from '../../domain/text';
-
-export const CHALLENGE_LIMIT_MESSAGE = `You can have up to ${MAX_ACTIVE_CHALLENGE_COUNT} challenges a week, and that’s plenty. Delete one to make room, or wait for Monday.`;
 
 /** "2 of 3 days", or "4 days, 1 extra" beyond the target. */
 export function formatChallengeProgress({ doneDates, targetDays }: Challenge): string {

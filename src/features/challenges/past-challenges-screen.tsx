@@ -37,7 +37,7 @@ function TotalsCard({ challenges }: { challenges: Challenge[] }): ReactElement {
   const achievedCount = countAchievedChallenges(challenges);
   const doneDayCount = countDoneDays(challenges);
   return (
-    <PictureCard illustration="sunrise_path" pictureHeight={136} gap="xs">
+    <PictureCard illustration="summit" pictureHeight={136} gap="xs">
       <Text role="heading" variant="title">
         {achievedCount > 0
           ? `${formatCount(achievedCount, 'challenge')} achieved`

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { addDays } from '../../domain/dates';
 import { MAX_GOAL_TITLE_LENGTH } from '../../domain/goals';
@@ -35,6 +36,11 @@ export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactEl
   const form = useForm<GoalFormValues>({ resolver: zodResolver(goalFormSchema), defaultValues });
   const { discardSheet, closeWithoutAsking } = useDiscardGuard(form.formState.isDirty);
 
+  function focusFirstStep(): void {
+    if (form.getValues('steps').length > 0) form.setFocus('steps.0.text');
+    else Keyboard.dismiss();
+  }
+
   function saveValues(values: GoalFormValues): void {
     saveGoal(store, buildGoalInput(goalId, values));
     haptics.playSuccess();
@@ -53,10 +59,12 @@ export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactEl
         control={form.control}
         name="title"
         label="What is your goal?"
-        placeholder="Like joining a walking group"
+        hint="Something to work towards, big or small."
         maxLength={MAX_GOAL_TITLE_LENGTH}
+        isWrapping
         returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('steps.0.text')}
+        submitBehavior="submit"
+        onSubmitEditing={focusFirstStep}
       />
       <TargetDateField control={form.control} />
       <GoalStepsField form={form} />

@@ -36,5 +36,14 @@ export function GoalNotice({ goal, currentDate, onEdit }: GoalNoticeProps): Reac
       />
     );
   }
+  if (goal.steps.length === 0) {
+    return (
+      <Notice
+        tint="primary"
+        message="Mark this achieved when you get there. If it feels big, break it down."
+        action={{ label: 'Add steps', onPress: onEdit }}
+      />
+    );
+  }
   return null;
 }

@@ -60,7 +60,6 @@ export function GoalScreen({ navigation, route }: StackScreenProps<'Goal'>): Rea
   return (
     <PictureScreen
       illustration={ILLUSTRATIONS[goal.status]}
-      pictureFraction={0.26}
       scrollKey={goal.status}
       footer={footer}
     >

@@ -90,6 +90,7 @@ function StepInput({ control, index, onSubmit, onRemove }: StepInputProps): Reac
             value={value}
             isInvalid={error !== undefined}
             counter={error && formatLengthCounter(value, MAX_GOAL_STEP_LENGTH)}
+            isWrapping
             returnKeyType="next"
             submitBehavior="submit"
             onChangeText={onChange}

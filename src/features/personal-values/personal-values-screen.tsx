@@ -84,7 +84,7 @@ export function PersonalValuesScreen(): ReactElement {
           What matters to me
         </Text>
         <Text color="textMuted">
-          {`Values give you a direction, even on hard days. Pick up to ${MAX_PERSONAL_VALUE_COUNT}, or write your own at the end.`}
+          {`Values guide you on hard days. Pick up to ${MAX_PERSONAL_VALUE_COUNT}, or write your own at the end.`}
         </Text>
       </Column>
       <ValueOptions options={options} selectedLabels={selectedLabels} onChange={selectLabels} />
@@ -94,7 +94,7 @@ export function PersonalValuesScreen(): ReactElement {
           name="customLabel"
           label="Write your own"
           isOptional
-          placeholder="Like being a good dad"
+          hint="A few words, like “my music”."
           maxLength={MAX_PERSONAL_VALUE_LENGTH}
           returnKeyType="done"
           onSubmitEditing={() => addCustomLabel()}
@@ -114,7 +114,7 @@ export function PersonalValuesScreen(): ReactElement {
 
 function SelectionCount({ count }: { count: number }): ReactElement {
   const countText = `${count} of ${MAX_PERSONAL_VALUE_COUNT} chosen`;
-  const limitText = `${countText}. Untick one to swap it.`;
+  const limitText = `${countText}. Untick to swap.`;
   const isFull = count >= MAX_PERSONAL_VALUE_COUNT;
   useAnnouncement(isFull ? limitText : undefined);
   return (
