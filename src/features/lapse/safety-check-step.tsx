@@ -25,7 +25,7 @@ export function SafetyCheckStep({ onNext }: { onNext: () => void }): ReactElemen
       <StepHeading
         stepNumber={1}
         title="Are you safe right now?"
-        message="Check the four risks below first."
+        message="That comes first. Know these four risks."
       />
       {emergency.map((contact) => (
         <EmergencyCard key={contact.number} contact={contact} />
