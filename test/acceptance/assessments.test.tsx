@@ -94,7 +94,7 @@ describe('scoring', () => {
     const [earlier, latest] = chart.findAllByType(Circle).map(({ props }) => props);
     expect(latest.cx).toBeGreaterThan(earlier.cx);
     expect(latest.cy).toBeGreaterThan(earlier.cy);
-    expect(screen.getByText(/from 17 on 3 Dec 2026 to 8 on 14 Jan 2027/)).toBeOnTheScreen();
+    expect(screen.getByText(/The first was 17 and the latest is 8/)).toBeOnTheScreen();
   });
 
   test('saves one result on a double tap', async () => {
@@ -202,7 +202,7 @@ describe('a self-harm answer', () => {
     await completeQuestionnaire('phq9', SELF_HARM_ANSWERS);
     const [, firstHeading, secondHeading] = screen.getAllByRole('heading');
     expect(firstHeading).toHaveTextContent('Thank you for being honest');
-    expect(secondHeading).toHaveTextContent('Your score today');
+    expect(secondHeading).toHaveTextContent('Your PHQ-9 score today');
   });
 
   test.each([
@@ -325,7 +325,7 @@ describe('the assessment screen', () => {
 
   test('flags a repeat before it starts, 13 days after a result', async () => {
     await openAssessment('gad7', { '2027-01-01': 8 });
-    expect(screen.getByText(/a new score means more from Friday 15 January/)).toBeOnTheScreen();
+    expect(screen.getByText(/best to wait until Friday 15 January/)).toBeOnTheScreen();
   });
 
   test('does not flag a repeat 14 days after a result', async () => {
@@ -381,7 +381,7 @@ describe('the offer on Today', () => {
   test('opens the questionnaire that is due', async () => {
     await renderApp({ seed: seedResults('gad7', { '2026-12-31': 8 }) });
     await pressButton(/^Take a look/);
-    expect(screen.getByRole('heading', { name: 'Anxiety (GAD-7)' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'About the GAD-7' })).toBeOnTheScreen();
   });
 
   test('stays dismissed after a restart', async () => {

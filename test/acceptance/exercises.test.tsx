@@ -29,6 +29,13 @@ async function startExercise(options?) {
   return services;
 }
 
+async function startExerciseAndLock() {
+  const services = await startExercise({ seed: (store) => setAppLockEnabled(store, true) });
+  services.authentication.result = 'failure';
+  await resumeApp(services);
+  return services;
+}
+
 /** Emits one progress event for each second of clock time. */
 function playRange(services, startSec, endSec) {
   return flushUpdates(() => {
@@ -155,14 +162,17 @@ describe('the 80% rule', () => {
     expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
   });
 
-  test('saves one log on retry after a failed write', async () => {
-    const services = await startExercise();
-    services.storage.failWrites();
-    await playRange(services, 0, 250);
-    services.storage.restoreWrites();
-    await pressButtonTwice('Retry');
-    expect(readLogs(services)).toHaveLength(1);
-  });
+  test.each(['Retry', 'Save it now'])(
+    'saves one log from "%s" after a failed write',
+    async (name) => {
+      const services = await startExercise();
+      services.storage.failWrites();
+      await playToEnd(services);
+      services.storage.restoreWrites();
+      await pressButtonTwice(name);
+      expect(readLogs(services)).toHaveLength(1);
+    },
+  );
 });
 
 describe('the player', () => {
@@ -293,10 +303,14 @@ describe('interruptions', () => {
     expect(services.audio.props.isPlaying).toBe(true);
   });
 
+  test('pauses when Crisis opens from the lock screen', async () => {
+    const services = await startExerciseAndLock();
+    await pressButton('Get help');
+    expect(services.audio.props.isPlaying).toBe(false);
+  });
+
   test('continues under the app lock', async () => {
-    const services = await startExercise({ seed: (store) => setAppLockEnabled(store, true) });
-    services.authentication.result = 'failure';
-    await resumeApp(services);
+    const services = await startExerciseAndLock();
     expect(screen.getByRole('heading', { name: 'Wellbeing is locked' })).toBeOnTheScreen();
     expect(services.audio.props.isPlaying).toBe(true);
   });

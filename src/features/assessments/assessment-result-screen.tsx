@@ -6,7 +6,6 @@ import { useStoreState } from '../../store/store-context';
 import { Screen } from '../../ui/screen/screen';
 import { ProgressReportLink } from '../progress-report/progress-report-link';
 import type { StackScreenProps } from '../shared/routes';
-import { formatQuestionnaireName } from './assessment-text';
 import { ResultDetails } from './result-details';
 
 /** A result from the history. A new result is the last step of `QuestionnaireScreen`. */
@@ -17,7 +16,7 @@ export function AssessmentResultScreen({
   const result = getById(assessmentResults, route.params.resultId);
   const questionnaire = getQuestionnaire(result.questionnaireId);
   return (
-    <Screen title={formatQuestionnaireName(questionnaire)}>
+    <Screen title={questionnaire.topic}>
       <ResultDetails questionnaire={questionnaire} resultId={result.id} />
       <ProgressReportLink />
     </Screen>

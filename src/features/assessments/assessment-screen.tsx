@@ -13,7 +13,6 @@ import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import type { StackScreenProps } from '../shared/routes';
-import { formatQuestionnaireName } from './assessment-text';
 import { HistoryRow } from './history-row';
 import { QuestionnaireOverview, RecallNotice } from './questionnaire-overview';
 import { ScoreChart } from './score-chart';
@@ -54,7 +53,7 @@ export function AssessmentScreen({
       {recentResult && (
         <RecallNotice recallDays={questionnaire.recallDays} recentResult={recentResult} />
       )}
-      <QuestionnaireOverview questionnaire={questionnaire} />
+      <QuestionnaireOverview questionnaire={questionnaire} isFirstUse={!hasResults} />
       {hasResults && <ScoreChart questionnaire={questionnaire} history={history} />}
       {hasResults && <SectionHeader title="Your results" />}
     </Column>
@@ -70,7 +69,7 @@ export function AssessmentScreen({
 
   return (
     <ScreenFrame footer={startButton}>
-      <ScreenHeader title={formatQuestionnaireName(questionnaire)} />
+      <ScreenHeader title={questionnaire.topic} />
       <FlatList
         data={history.toReversed()}
         keyExtractor={({ result }) => result.id}

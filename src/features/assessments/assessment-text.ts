@@ -39,19 +39,17 @@ export function describeComparison(
   };
 }
 
-function formatScoreAndDate(result: AssessmentResult): string {
-  return `${result.total} on ${formatDateWithYear(getResultDate(result))}`;
-}
-
 /** The chart's text summary. `results` is oldest first. */
 export function summariseScores(results: readonly AssessmentResult[]): string {
   const [first] = results;
   const latest = results.at(-1);
   if (!first || !latest) throw new RangeError('results must not be empty');
   if (results.length === 1) {
-    return `One score so far: ${formatScoreAndDate(first)}. Next time, a line will join them up.`;
+    return `Your first score is ${first.total}. When you have another, a line will join them.`;
   }
-  const count = formatCount(results.length, 'score');
-  const range = `from ${formatScoreAndDate(first)} to ${formatScoreAndDate(latest)}`;
-  return `${count}, ${range}. Lower is better.`;
+  return [
+    `${formatCount(results.length, 'score')} since ${formatDateWithYear(getResultDate(first))}.`,
+    `The first was ${first.total} and the latest is ${latest.total}.`,
+    'Lower is better.',
+  ].join(' ');
 }

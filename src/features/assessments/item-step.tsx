@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import type { Questionnaire } from '../../content/questionnaires';
 import type { Answers } from '../../domain/assessment-scoring';
 import { Button, ButtonRow } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { OptionCard } from '../../ui/option-card';
 import { StepProgress } from '../../ui/progress-bar';
@@ -14,7 +14,7 @@ import { useIsSheetOpen } from '../../ui/sheet/sheet-provider';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
-import { formatQuestionnaireName, PRIVACY_MESSAGE } from './assessment-text';
+import { PRIVACY_MESSAGE } from './assessment-text';
 
 /** A longer item at the display size would push the options off a small screen. */
 const MAX_DISPLAY_ITEM_LENGTH = 45;
@@ -36,7 +36,7 @@ export function ItemStep({
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
   const [itemIndex, setItemIndex] = useState(0);
-  const { stem, items, options, selfHarmItemIndex } = questionnaire;
+  const { title, stem, items, options, selfHarmItemIndex } = questionnaire;
   const item = items[itemIndex] ?? '';
   const answer = answers[itemIndex];
   const isLastItem = itemIndex === items.length - 1;
@@ -64,18 +64,17 @@ export function ItemStep({
   );
 
   return (
-    <Screen
-      title={formatQuestionnaireName(questionnaire)}
-      exit="close"
-      gap="xl"
-      scrollKey={itemIndex}
-      footer={footer}
-    >
+    <Screen title={questionnaire.topic} exit="close" gap="xl" scrollKey={itemIndex} footer={footer}>
       <Column>
         <StepProgress label="Questions" value={itemIndex + 1} max={items.length} />
-        <Text variant="caption" color="textMuted">
-          {position}
-        </Text>
+        <Row wrap gap="sm" justify="space-between">
+          <Text variant="caption" color="textMuted">
+            {position}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {title}
+          </Text>
+        </Row>
         <Text color="textMuted">{stem}</Text>
         <Text role="heading" variant={item.length <= MAX_DISPLAY_ITEM_LENGTH ? 'display' : 'title'}>
           {item}

@@ -18,7 +18,7 @@ import { Text } from '../../ui/text';
 import { formatQuestionnaireLength, PRIVACY_MESSAGE } from './assessment-text';
 import { getQuestionnaireIllustration } from './questionnaire-illustration';
 
-const PICTURE_HEIGHT = 150;
+const PICTURE_HEIGHT = 172;
 
 function FactRow({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   return (
@@ -31,20 +31,32 @@ function FactRow({ icon, text }: { icon: LucideIcon; text: string }): ReactEleme
   );
 }
 
+interface QuestionnaireOverviewProps {
+  questionnaire: Questionnaire;
+  /** Adds the reassurance that a returning user has already read. */
+  isFirstUse: boolean;
+}
+
 export function QuestionnaireOverview({
   questionnaire,
-}: {
-  questionnaire: Questionnaire;
-}): ReactElement {
+  isFirstUse,
+}: QuestionnaireOverviewProps): ReactElement {
   return (
     <PictureCard
       illustration={getQuestionnaireIllustration(questionnaire)}
       pictureHeight={PICTURE_HEIGHT}
     >
       <Text variant="quote">{questionnaire.description}</Text>
-      <FactRow icon={Clock} text={`${formatQuestionnaireLength(questionnaire)}.`} />
-      <FactRow icon={Info} text="There are no wrong answers, and it isn’t a diagnosis." />
-      <FactRow icon={EyeOff} text={PRIVACY_MESSAGE} />
+      <FactRow
+        icon={Clock}
+        text={`The ${questionnaire.title}: ${formatQuestionnaireLength(questionnaire)}.`}
+      />
+      {isFirstUse && (
+        <>
+          <FactRow icon={Info} text="There are no wrong answers, and it isn’t a diagnosis." />
+          <FactRow icon={EyeOff} text={PRIVACY_MESSAGE} />
+        </>
+      )}
     </PictureCard>
   );
 }
@@ -63,7 +75,7 @@ export function RecallNotice({ recallDays, recentResult }: RecallNoticeProps): R
       tint="info"
       icon={CalendarClock}
       title="You took this recently"
-      message={`It looks back over ${recallDays} days, so a new score means more from ${nextDate}. You can still take it now.`}
+      message={`The questions cover ${recallDays} days, so it’s best to wait until ${nextDate}. You can still take it now.`}
     />
   );
 }

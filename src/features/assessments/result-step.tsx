@@ -11,7 +11,6 @@ import { useCloseScreen } from '../../ui/screen/use-close-screen';
 import { durationMs, size } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { ProgressReportLink } from '../progress-report/progress-report-link';
-import { formatQuestionnaireName } from './assessment-text';
 import { ResultDetails } from './result-details';
 
 const DOUBLE_TAP_WINDOW_MS = 400;
@@ -45,7 +44,7 @@ export function ResultStep({ questionnaire, result }: ResultStepProps): ReactEle
   useAnnouncement(`Saved. Your score is ${result.total} out of ${getMaxScore(questionnaire)}.`);
   return (
     <Screen
-      title={formatQuestionnaireName(questionnaire)}
+      title={questionnaire.topic}
       exit="close"
       footer={<DelayedCloseButton label={isSelfHarmReported ? 'See who can help' : 'Done'} />}
     >

@@ -60,13 +60,14 @@ export function ScoreCard({ questionnaire, item }: ScoreCardProps): ReactElement
   const { currentDate } = useStoreState();
   const { result, isEarlyRepeat, previousComparison, firstComparison } = item;
   const date = getResultDate(result);
+  const dateText = date === currentDate ? 'today' : `on ${formatLongDate(date, currentDate)}`;
   const maxScore = getMaxScore(questionnaire);
   const band = findBand(questionnaire.bands, result.total);
   return (
     <Card>
       <Column gap="xxs">
         <Text role="heading" variant="caption" color="textMuted">
-          Your score {date === currentDate ? 'today' : `on ${formatLongDate(date, currentDate)}`}
+          Your {questionnaire.title} score {dateText}
         </Text>
         <Row wrap gap="sm" align="baseline" justify="space-between">
           <Row accessible gap="sm" align="baseline">

@@ -16,7 +16,7 @@ import { summariseScores } from './assessment-text';
 import { calculateChartPoints, selectLabelledPoints, type ChartPoint } from './score-chart-layout';
 
 const PLOT_HEIGHT = 190;
-const PLOT_INSET = { left: 94, right: 26 };
+const PLOT_INSET = { left: 94, right: 32 };
 const POINT_RADIUS = { default: 4.5, highlighted: 7.5 };
 /** Beyond this count the markers would hide the line. */
 const MAX_MARKER_COUNT = 16;

@@ -13,7 +13,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { radius, size, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
-const PICTURE_HEIGHT = 116;
+const PICTURE_HEIGHT = 172;
 
 function ExerciseRow({ exercise }: { exercise: Exercise }): ReactElement {
   const styles = useStyles();

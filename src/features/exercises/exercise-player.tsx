@@ -11,6 +11,7 @@ import { Column } from '../../ui/layout';
 import { PictureScreen } from '../../ui/screen/picture-screen';
 import { useCloseScreen } from '../../ui/screen/use-close-screen';
 import { Text } from '../../ui/text';
+import { maxFontScale } from '../../ui/tokens';
 import { LiveCaption } from './live-caption';
 import { FinishedMessage, UnavailableMessage } from './playback-outcome';
 import { PlayerControls } from './player-controls';
@@ -33,7 +34,7 @@ export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): Re
   const { AudioPlayer } = useServices();
   const closeScreen = useCloseScreen();
   const { height } = useWindowDimensions();
-  const { logStatus, logListen } = useListenLog(exercise.id);
+  const { logStatus, logListen, retrySave } = useListenLog(exercise.id);
   const playback = usePlayback(exercise.durationSec, logListen);
   const [isScriptOpen, setIsScriptOpen] = useState(false);
 
@@ -71,7 +72,7 @@ export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): Re
         footer={footer}
       >
         <Column gap="xxs">
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScale.display}>
             {group.title}
             {exercise.narration === 'synthetic' && ' · Synthetic voice'}
           </Text>
@@ -80,7 +81,7 @@ export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): Re
           </Text>
         </Column>
         {isActive && <LiveCaption exercise={exercise} positionSec={playback.positionSec} />}
-        {status === 'finished' && <FinishedMessage logStatus={logStatus} />}
+        {status === 'finished' && <FinishedMessage logStatus={logStatus} onRetrySave={retrySave} />}
         {status === 'unavailable' && <UnavailableMessage />}
       </PictureScreen>
       {/* Unmounting the player also removes its lock-screen controls. */}

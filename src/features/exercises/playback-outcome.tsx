@@ -18,7 +18,7 @@ const NOTICE_BY_LOG_STATUS: Record<LogStatus, ComponentProps<typeof Notice>> = {
   unsaved: {
     icon: Headphones,
     title: 'Not saved yet',
-    message: 'You listened, and that counts. Tap Retry to add it to your practice.',
+    message: 'You listened, and that counts.',
   },
   incomplete: {
     tint: 'neutral',
@@ -28,15 +28,22 @@ const NOTICE_BY_LOG_STATUS: Record<LogStatus, ComponentProps<typeof Notice>> = {
   },
 };
 
-export function FinishedMessage({ logStatus }: { logStatus: LogStatus }): ReactElement {
+interface FinishedMessageProps {
+  logStatus: LogStatus;
+  onRetrySave: () => void;
+}
+
+export function FinishedMessage({ logStatus, onRetrySave }: FinishedMessageProps): ReactElement {
   const notice = NOTICE_BY_LOG_STATUS[logStatus];
+  const action =
+    logStatus === 'unsaved' ? { label: 'Save it now', onPress: onRetrySave } : undefined;
   useAnnouncement(`Finished. ${notice.title}`);
   return (
     <>
       <Text variant="quote" color="textMuted">
         Take a moment before you move on. There’s no rush.
       </Text>
-      <Notice {...notice} />
+      <Notice {...notice} action={action} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
-import { maxFontScale, radius, size } from '../../ui/tokens';
+import { maxFontScale, radius, size, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useAnnouncement } from '../../ui/use-announcement';
 import type { Playback } from './use-playback';
@@ -106,6 +106,7 @@ interface PlayerControlsProps {
 }
 
 export function PlayerControls({ playback, isSaved }: PlayerControlsProps): ReactElement {
+  const styles = useStyles();
   const { positionSec, durationSec } = playback;
   return (
     <Column gap="sm">
@@ -115,7 +116,7 @@ export function PlayerControls({ playback, isSaved }: PlayerControlsProps): Reac
         {isSaved && <SavedLabel />}
         <TimeLabel timeSec={durationSec} />
       </Row>
-      <Row gap="xxl" justify="center">
+      <Row gap="xxl" justify="center" style={styles.buttons}>
         <SkipButton direction="back" playback={playback} />
         <PlayButton playback={playback} />
         <SkipButton direction="forward" playback={playback} />
@@ -125,6 +126,7 @@ export function PlayerControls({ playback, isSaved }: PlayerControlsProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  buttons: { paddingVertical: spacing.sm },
   playButton: {
     width: PLAY_BUTTON_SIZE,
     height: PLAY_BUTTON_SIZE,

@@ -10,8 +10,9 @@ export type LogStatus = 'incomplete' | 'unsaved' | 'saved';
 
 interface ListenLog {
   logStatus: LogStatus;
-  /** Only the first call writes; after a failure, the toast offers the retry. */
+  /** Only the first call writes, so a failure is not repeated on every progress event. */
   logListen: () => void;
+  retrySave: () => void;
 }
 
 /** Writes at most one practice log while the caller is mounted. */
@@ -35,5 +36,5 @@ export function useListenLog(exerciseId: string): ListenLog {
     void saveLog();
   }
 
-  return { logStatus, logListen };
+  return { logStatus, logListen, retrySave: saveLog };
 }

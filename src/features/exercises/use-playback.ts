@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import {
   createListen,
@@ -11,6 +10,7 @@ import {
 } from '../../domain/listening';
 import type { AudioPlayerHandle, AudioPlayerProps } from '../../services/audio-player';
 import { useServices } from '../../services/services-context';
+import { usePauseWhenCovered } from './use-pause-when-covered';
 
 export interface Playback {
   status: 'loading' | 'ready' | 'finished' | 'unavailable';
@@ -29,7 +29,6 @@ export interface Playback {
  */
 export function usePlayback(expectedDurationSec: number, onComplete: () => void): Playback {
   const { clock } = useServices();
-  const navigation = useNavigation();
   const playerRef = useRef<AudioPlayerHandle>(null);
   const listenRef = useRef(createListen(expectedDurationSec));
   const [status, setStatus] = useState<Playback['status']>('loading');
@@ -70,9 +69,7 @@ export function usePlayback(expectedDurationSec: number, onComplete: () => void)
     setStatus('finished');
   }
 
-  // Crisis blurs this screen. The background and the app lock do not, so the audio continues there.
-  const handleBlur = useEffectEvent(() => setPlaying(false));
-  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
+  usePauseWhenCovered(() => setPlaying(false));
 
   return {
     status,

@@ -1,0 +1,43 @@
+import { expect, test } from '@playwright/test';
+
+import { getExercise } from '../../src/content/exercises';
+import { advancePlayback, openExercise } from '../support/exercise-actions';
+import { openApp } from '../support/open-app';
+import { pressButton } from '../support/user-actions';
+
+const { title, captions } = getExercise('leaves-on-a-stream');
+
+/** Excludes the invisible copies that reserve the caption's height. */
+function getCaption(page, text) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"])'));
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await openExercise(page, title);
+});
+
+test('advances the time and the captions while the MP3 plays', async ({ page }) => {
+  await expect(page.getByText(/^0:0[2-9]$/)).toBeVisible();
+  await expect(getCaption(page, captions[0].text)).toBeVisible();
+  await expect(getCaption(page, captions[1].text)).toBeVisible();
+  await expect(page.getByText(/^0:1\d$/)).toBeVisible();
+});
+
+test('keeps the height of the caption area on every line', async ({ page }) => {
+  await pressButton(page, 'Pause');
+  const captionArea = page.getByText(captions.at(-1).text).first().locator('..');
+  const expectedBox = await captionArea.boundingBox();
+  for (let skipCount = 0; skipCount < 12; skipCount++) {
+    await pressButton(page, 'Forward 15 seconds');
+    expect(await captionArea.boundingBox()).toEqual(expectedBox);
+  }
+});
+
+test('shows a finished listen in the practice history', async ({ page }) => {
+  await advancePlayback(page, 302);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Practice history/);
+  await expect(page.getByRole('heading', { name: 'Practice history' })).toBeVisible();
+  await expect(page.getByText(title).filter({ visible: true })).toHaveCount(1);
+});
