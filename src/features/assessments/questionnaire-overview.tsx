@@ -49,7 +49,7 @@ export function QuestionnaireOverview({
       <Text variant="quote">{questionnaire.description}</Text>
       <FactRow
         icon={Clock}
-        text={`The ${questionnaire.title}: ${formatQuestionnaireLength(questionnaire)}.`}
+        text={`${formatQuestionnaireLength(questionnaire)} (${questionnaire.title}).`}
       />
       {isFirstUse && (
         <>
