@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { formatDateWithYear } from '../../domain/dates';
 import { useServices } from '../../services/services-context';
@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice';
 import { PictureScreen } from '../../ui/screen/picture-screen';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast/toast-provider';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useLockExemption } from '../app-lock/app-lock-context';
 import { useExclusiveTask } from '../settings/use-exclusive-task';
 import { RecordSummaryCard } from './record-summary-card';
@@ -29,26 +30,30 @@ export function ExportBackupScreen(): ReactElement {
   const { haptics } = useServices();
   const { showToast } = useToast();
   const runExemptTask = useLockExemption();
+  const [hasFailed, setHasFailed] = useState(false);
+  useAnnouncement(hasFailed ? FAILURE_MESSAGE : undefined);
 
   const [shareFile, isSharing] = useExclusiveTask(async () => {
+    setHasFailed(false);
     try {
       if ((await runExemptTask(() => exportBackup(store))) === 'cancelled') return;
       haptics.playSuccess();
       showToast({ message: 'Your data was exported.' });
     } catch {
-      showToast({ message: FAILURE_MESSAGE, isError: true });
+      setHasFailed(true);
     }
   });
 
   return (
     <PictureScreen
       illustration="harbour"
-      pictureFraction={0.24}
+      scrollKey={String(hasFailed)}
       footer={<Button label="Export file" icon={Share} isBusy={isSharing} onPress={shareFile} />}
     >
       <Text role="heading" variant="display">
         Keep a copy
       </Text>
+      {hasFailed && <Notice tint="danger" message={FAILURE_MESSAGE} />}
       <Text color="textMuted">
         Your data lives only on this phone. With a file, you can restore it on a new one.
       </Text>

@@ -117,8 +117,8 @@ export function StepContent({
     case 'reminder':
       return (
         <>
-          <ReminderPreview />
           <ReminderTimeField value={reminderTime} onChange={onReminderTimeChange} />
+          <ReminderPreview />
         </>
       );
   }

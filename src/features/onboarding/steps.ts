@@ -18,12 +18,13 @@ interface Step {
 }
 
 const INTRO_PANEL_HEIGHT = 420;
-const QUESTION_PANEL_HEIGHT = 560;
+const SETUP_PANEL_HEIGHT = 560;
 
+// A no-break space keeps a title from wrapping before its last word.
 export const STEPS: Record<StepId, Step> = {
   welcome: {
     illustration: 'sunrise_path',
-    title: 'One small step at a time',
+    title: 'One small step at\u00A0a\u00A0time',
     message:
       'Twelve weekly sessions and quick tools for hard moments. Use them alone or with your group.',
     panelHeight: INTRO_PANEL_HEIGHT,
@@ -31,8 +32,7 @@ export const STEPS: Record<StepId, Step> = {
   tools: {
     illustration: 'harbour',
     title: 'Something steady to hold on to',
-    message:
-      'Check in with your mood, ride out an urge, and take small steps towards what matters to you.',
+    message: 'Check in with your mood, ride out an urge, and move towards what matters to you.',
     panelHeight: INTRO_PANEL_HEIGHT,
   },
   privacy: {
@@ -42,38 +42,42 @@ export const STEPS: Record<StepId, Step> = {
       'There’s no account and no tracking. What you write stays on this phone unless you share it.',
     panelHeight: INTRO_PANEL_HEIGHT,
   },
-  safety: { illustration: 'lighthouse', title: 'Your safety first', panelHeight: 620 },
+  safety: {
+    illustration: 'lighthouse',
+    title: 'Your safety first',
+    panelHeight: SETUP_PANEL_HEIGHT,
+  },
   nickname: {
     illustration: 'blossom_bench',
-    title: 'What shall we call you?',
+    title: 'What shall we call\u00A0you?',
     message: 'It doesn’t have to be your real name.',
-    panelHeight: QUESTION_PANEL_HEIGHT,
+    panelHeight: SETUP_PANEL_HEIGHT,
     fieldName: 'nickname',
   },
   startDate: {
     illustration: 'summit',
     title: 'Would you like to count your days?',
     message: 'It helps some people and not others. You can change your mind later.',
-    panelHeight: QUESTION_PANEL_HEIGHT,
+    panelHeight: SETUP_PANEL_HEIGHT,
     fieldName: 'recoveryStartDate',
   },
   mode: {
     illustration: 'forest_clearing',
-    title: 'How will you use the app?',
+    title: 'How will you use the\u00A0app?',
     message: 'You can switch at any time in Settings.',
-    panelHeight: QUESTION_PANEL_HEIGHT,
+    panelHeight: SETUP_PANEL_HEIGHT,
   },
   week: {
     illustration: 'campfire',
     title: 'Which week is your group on?',
     message: 'If you’re not sure, pick week 1 and ask at your next group.',
-    panelHeight: QUESTION_PANEL_HEIGHT,
+    panelHeight: SETUP_PANEL_HEIGHT,
   },
   reminder: {
     illustration: 'north_star',
     title: 'A daily reminder?',
     message: 'It never mentions recovery, so it’s fine if someone sees it.',
-    panelHeight: 600,
+    panelHeight: SETUP_PANEL_HEIGHT,
   },
 };
 

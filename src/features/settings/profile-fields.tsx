@@ -22,7 +22,7 @@ export const MODE_LABELS: Record<Profile['mode'], string> = {
 
 const MODE_OPTIONS = [
   { mode: 'self_help', description: 'Each session opens a week after you finish the last.' },
-  { mode: 'group', description: 'Sessions open up to the week your group is on.' },
+  { mode: 'group', description: 'Sessions keep pace with your group, week by week.' },
 ] as const;
 
 interface ProfileFieldProps {
