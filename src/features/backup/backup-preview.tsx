@@ -54,7 +54,7 @@ export function BackupPreview({ backup, onCancel }: BackupPreviewProps): ReactEl
 
   return (
     <PictureScreen
-      illustration="meadow"
+      illustration="blossom_bench"
       pictureFraction={0.24}
       onExit={onCancel}
       footer={
