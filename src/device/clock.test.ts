@@ -35,3 +35,30 @@ test('returns the current instant when the OS reports no time zone', () => {
   setTimeZone(null);
   expect(Date.parse(clock.getTimestamp())).toBe(Date.now());
 });
+
+// Each test uses its own time zone, because formatters are cached.
+describe('on Hermes', () => {
+  const { DateTimeFormat } = Intl;
+
+  beforeEach(() => {
+    jest.useFakeTimers({ now: Date.parse('2027-01-13T23:30Z') });
+    // Android prints midnight as hour 24, and iOS has no reliable `formatToParts`.
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => ({
+      format: new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }).format,
+    }));
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('keeps the date in the hour after midnight', () => {
+    setTimeZone('Europe/Paris');
+    expect(clock.getTimestamp()).toBe('2027-01-14T00:30:00.000+01:00');
+  });
+
+  test('constructs one formatter for repeated reads', () => {
+    setTimeZone('Europe/Dublin');
+    clock.getTimestamp();
+    clock.getTimestamp();
+    expect(Intl.DateTimeFormat).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,25 +1,44 @@
 const MS_PER_MINUTE = 60_000;
+const HOURS_PER_DAY = 24;
+
+/** Matches the en-GB order: day, month, year, hour, minute. */
+const LOCAL_TIME_PATTERN = /(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)/;
+
+// Hermes is slow to construct a formatter, and a running timer reads the clock four times a second.
+const formattersByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  // The system's zone can change, so its formatter is not cached.
+  if (timeZone !== undefined) formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
 
 /** Returns the offset from UTC that `timeZone` has at `epochMs`, positive east of Greenwich. */
 function getUtcOffsetMs(epochMs: number, timeZone: string | undefined): number {
-  const parts = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hourCycle: 'h23',
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  }).formatToParts(epochMs);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
+  // Not `formatToParts`: on iOS, Hermes mislabels the parts or omits the method, by version.
+  const text = getFormatter(timeZone).format(epochMs);
+  const match = LOCAL_TIME_PATTERN.exec(text);
+  if (!match) throw new Error(`Intl.DateTimeFormat must return a date and time, got ${text}`);
 
+  const [, day, month, year, hour, minute] = match;
   const localMinuteMs = Date.UTC(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    getPart('hour'),
-    getPart('minute'),
+    Number(year),
+    Number(month) - 1,
+    Number(day),
+    // On Android, Hermes requests the 1 to 24 hour cycle for `h23`.
+    Number(hour) % HOURS_PER_DAY,
+    Number(minute),
   );
   return localMinuteMs - Math.floor(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
