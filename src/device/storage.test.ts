@@ -29,7 +29,7 @@ function openMockInstance({ encryptionKey, encryptionType }) {
   instance = {
     isEncrypted: true,
     get byteSize() {
-      return file.values.size * 100;
+      return (file.placeholderByteCount ?? 0) + file.values.size * 100;
     },
     get length() {
       return getValues().size;
@@ -106,6 +106,12 @@ describe('first launch', () => {
       isEncrypted: false,
     }));
     expect(getOpenFailure()).toBe('temporary');
+  });
+
+  test('opens as new when the first write was terminated after its placeholder', () => {
+    storedKey = 'key';
+    file = { cipher: 'AES-256:key', values: new Map(), placeholderByteCount: 4 };
+    expect(createStorage().open().getAllKeys()).toEqual([]);
   });
 
   test('opens as new when an iOS reinstall left only the key', () => {

@@ -10,6 +10,9 @@ const ENCRYPTION_TYPE = 'AES-256';
 // worked. It also keeps a second entry in the file: MMKV reuses its IV when there is only one.
 const SENTINEL_KEY = 'encryptionSentinel';
 
+// The first write to an empty file stores a placeholder of this size, and then the entry.
+const PLACEHOLDER_BYTE_COUNT = 4;
+
 function createInstance(encryptionKey: string): MMKV {
   return createMMKV({
     id: INSTANCE_ID,
@@ -52,7 +55,8 @@ export function createStorage(): StorageService {
     const encryptionKey = getOrCreateEncryptionKey();
     instance ??= createInstance(encryptionKey);
     if (!instance.isEncrypted) throw new Error(`MMKV instance ${INSTANCE_ID} is not encrypted`);
-    if (instance.byteSize === 0) initialiseEmptyInstance(instance, encryptionKey);
+    const isEmpty = instance.byteSize <= PLACEHOLDER_BYTE_COUNT;
+    if (isEmpty) initialiseEmptyInstance(instance, encryptionKey);
     if (!instance.contains(SENTINEL_KEY)) throw new StorageOpenError('undecryptable');
     return instance;
   }
