@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { AudioPlayer } from './audio-player';
 
 const mockVideo = { seek: jest.fn(), pause: jest.fn(), getCurrentPosition: jest.fn() };
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-video', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -33,6 +35,7 @@ function advanceTime(durationMs) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  useIsFocused.mockReturnValue(true);
   props = {
     ref: createRef(),
     source: 7,
@@ -166,4 +169,27 @@ describe('playback', () => {
     await act(async () => emitStatus('active'));
     expect(props.onProgress).toHaveBeenCalledWith(150);
   });
+});
+
+describe('after another screen covered it', () => {
+  function coverAndReturn() {
+    for (const isFocused of [false, true]) {
+      useIsFocused.mockReturnValue(isFocused);
+      screen.rerender(<AudioPlayer {...props} isPlaying={false} />);
+    }
+  }
+
+  if (Platform.OS === 'android') {
+    test('creates a native player at the last position, in milliseconds', () => {
+      emitEvent('onProgress', { currentTime: 12.5 });
+      coverAndReturn();
+      expect(getVideoProps().source.startPosition).toBe(12_500);
+    });
+  } else {
+    test('keeps the native player', () => {
+      const { source } = getVideoProps();
+      coverAndReturn();
+      expect(getVideoProps().source).toBe(source);
+    });
+  }
 });

@@ -1,13 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ReactElement,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
 } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { type ReactVideoSource, Video, type VideoRef } from 'react-native-video';
 
 import type { AudioPlayerProps } from '../services/audio-player';
@@ -18,11 +18,31 @@ const LOAD_TIMEOUT_MS = 10_000;
 const METADATA = { title: 'Guided audio', artist: 'Wellbeing' };
 
 export function AudioPlayer(props: AudioPlayerProps): ReactElement {
-  // The key discards the duration and the timeout of a previous source.
+  // The key discards the position, the duration and the timeout of a previous source.
   return <SingleSourcePlayer key={props.source} {...props} />;
 }
 
-function SingleSourcePlayer({
+/**
+ * Android detaches a covered screen, and the native player then drops its foreground service and
+ * lock-screen controls permanently. A new native player continues from the last position.
+ */
+function SingleSourcePlayer(props: AudioPlayerProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  const lastPositionSec = useRef(0);
+  if (Platform.OS === 'android' && !isFocused) return null;
+  return (
+    <NativePlayer
+      {...props}
+      getStartPositionSec={() => lastPositionSec.current}
+      onProgress={(positionSec) => {
+        lastPositionSec.current = positionSec;
+        props.onProgress(positionSec);
+      }}
+    />
+  );
+}
+
+function NativePlayer({
   ref,
   source,
   isPlaying,
@@ -31,17 +51,20 @@ function SingleSourcePlayer({
   onPlayingChange,
   onEnd,
   onError,
-}: AudioPlayerProps): ReactElement {
+  getStartPositionSec,
+}: AudioPlayerProps & { getStartPositionSec: () => number }): ReactElement {
   const videoRef = useRef<VideoRef>(null);
   const [durationSec, setDurationSec] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
   const isLoaded = durationSec !== undefined;
 
   // The library accepts a module ID as `uri`, but declares its type as `NodeRequire`.
-  const videoSource = useMemo(
-    () => ({ uri: source as unknown as ReactVideoSource['uri'], metadata: METADATA }),
-    [source],
-  );
+  const [videoSource] = useState(() => ({
+    uri: source as unknown as ReactVideoSource['uri'],
+    // In milliseconds. iOS would seek even for 0.
+    startPosition: Math.round(getStartPositionSec() * 1000) || undefined,
+    metadata: METADATA,
+  }));
 
   useImperativeHandle(ref, () => ({
     seek(positionSec) {
