@@ -38,6 +38,13 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.xxl, paddingBottom: spacing.lg },
-  picture: { width: '58%', maxWidth: 208, aspectRatio: 1, borderRadius: radius.full },
+  // Yoga derives the height from the width before it applies maxWidth, so maxHeight is needed too.
+  picture: {
+    width: '58%',
+    maxWidth: 208,
+    maxHeight: 208,
+    aspectRatio: 1,
+    borderRadius: radius.full,
+  },
   text: { alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

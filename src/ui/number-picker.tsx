@@ -60,6 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
   circle: {
     width: '92%',
     maxWidth: size.touchTarget,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: size.touchTarget,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

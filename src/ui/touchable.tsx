@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -29,6 +30,8 @@ export function Touchable({
       {...pressableProps}
       role={role}
       aria-label={label}
+      // iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+      aria-valuetext={Platform.OS === 'ios' && role === 'tab' ? 'tab' : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

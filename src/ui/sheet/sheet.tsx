@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,11 +44,13 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement | null {
   const isFocused = useIsFocused();
   const openHelp = use(HelpContext);
+  // The portal host sets no keys, so a sheet would inherit the closed state of the one it replaces.
+  const key = useId();
   if (!isFocused) return null;
   // BottomSheetModal is not used: it stays on screen if it is unmounted while opening.
   return (
     <Portal>
-      <HelpContext value={props.onHelp ?? openHelp}>
+      <HelpContext key={key} value={props.onHelp ?? openHelp}>
         <OpenSheet {...props} />
       </HelpContext>
     </Portal>
@@ -102,6 +104,8 @@ function OpenSheet({
     <Animated.View
       role="dialog"
       aria-modal
+      // View does not translate aria-modal on the phone.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={close}
       exiting={FadeOut.duration(durationMs.press)}
