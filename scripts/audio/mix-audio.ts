@@ -29,7 +29,7 @@ const VOICE_FILTER = [
 ].join(',');
 
 /** Lowers the ambience during speech, whose first formant it would otherwise mask. */
-const DUCKING_FILTER = 'sidechaincompress=threshold=0.008:ratio=3:attack=30:release=2500';
+const DUCKING_FILTER = 'sidechaincompress=threshold=0.002:ratio=20:attack=5:release=700';
 
 function createChordFilter(frequenciesHz: number[]): string {
   // Each note's level cycles at its own rate, so the chord changes slowly.
