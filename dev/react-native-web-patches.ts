@@ -1,6 +1,13 @@
 // Fills the gaps between react-native-web and React Native that the app and its libraries meet.
-import { AccessibilityInfo, BackHandler, Dimensions, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Dimensions,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 
+type RenderTextInput = (props: TextInputProps, ref: unknown) => unknown;
 type BackPressHandler = () => boolean | null | undefined;
 
 /** Maps the Escape key to Android's Back button: the newest handler runs first. */
@@ -44,7 +51,16 @@ function patchMediaPlayback(): void {
   };
 }
 
+/** react-native-web ignores `submitBehavior`, and reads only the older `blurOnSubmit`. */
+function patchSubmitBehavior(): void {
+  const { render } = TextInput as unknown as { render: RenderTextInput };
+  const renderWithSubmit: RenderTextInput = (props, ref) =>
+    render(props.multiline && props.submitBehavior ? { ...props, blurOnSubmit: true } : props, ref);
+  Object.assign(TextInput, { render: renderWithSubmit });
+}
+
 patchBackHandler();
+patchSubmitBehavior();
 patchDimensions();
 patchMediaPlayback();
 

@@ -126,3 +126,26 @@ body {
   font: 17px Figtree_600SemiBold;
   cursor: pointer;
 }
+
+/* react-native-web draws a dated switch. These rules give it the shape of the phone's. */
+#root div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-of-type {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:last-of-type {
+    width: 27px !important;
+    height: 27px !important;
+    margin-top: 2px;
+    margin-inline-start: 2px !important;
+    background: #ffffff !important;
+  }
+
+  &:has(> :checked) > div:last-of-type {
+    margin-inline-start: -29px !important;
+  }
+}
