@@ -7,6 +7,14 @@ import { openTab, pressButton, pressControl } from '../support/user-actions';
 
 const getEntryRows = (page) => page.getByRole('button', { name: /, (Okay|Good)\b/ });
 
+/** Waits for the sheet to stop moving, because it ignores the backdrop and scrolling until then. */
+async function openMoodSheet(page) {
+  await pressButton(page, 'Good');
+  const saveButton = page.getByRole('button', { name: 'Save' });
+  await expect(saveButton).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'Close' }).click({ trial: true });
+}
+
 test('finds a two-tap check-in in Journal after a reload', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Good');
@@ -19,7 +27,7 @@ test('finds a two-tap check-in in Journal after a reload', async ({ page }) => {
 
 test('keeps the note after a tap on the backdrop closes the sheet', async ({ page }) => {
   await openApp(page);
-  await pressButton(page, 'Good');
+  await openMoodSheet(page);
   await page.getByRole('textbox', { name: 'Note' }).pressSequentially('Rang my sister');
   await page.mouse.click(195, 30);
   await pressButton(page, 'Finish your unsaved check-in');
@@ -42,17 +50,16 @@ test('unmounts Journal rows that have scrolled far out of view', async ({ page }
   await expect(page.getByText('December 2026')).not.toBeAttached();
 });
 
-// A browser shows no keyboard, so the viewport shrinks by the height of one instead.
+// A browser shows no keyboard, so the viewport is shorter by the height of one.
 test.describe('at 375 × 667 with three tags, a 12-line note and the keyboard open', () => {
   const KEYBOARD_HEIGHT = 260;
 
   test.beforeEach(async ({ page }) => {
-    await page.setViewportSize({ width: 375, height: 667 });
+    await page.setViewportSize({ width: 375, height: 667 - KEYBOARD_HEIGHT });
     await openApp(page);
-    await pressButton(page, 'Good');
+    await openMoodSheet(page);
     for (const tag of ['Calm', 'Proud', 'Tired']) await pressControl(page, 'checkbox', tag);
     await page.getByRole('textbox', { name: 'Note' }).click();
-    await page.setViewportSize({ width: 375, height: 667 - KEYBOARD_HEIGHT });
     const lines = Array.from({ length: 12 }, (_, index) => `Line ${index + 1}`);
     await page.keyboard.type(lines.join('\n'));
   });
