@@ -3,7 +3,16 @@ import { z } from 'zod';
 const previewOptionsSchema = z.object({
   fixture: z.enum(['sample']).optional(),
   fault: z
-    .enum(['storage', 'undecryptable', 'write', 'audio', 'dialler', 'share', 'render'])
+    .enum([
+      'storage',
+      'undecryptable',
+      'write',
+      'audio',
+      'dialler',
+      'share',
+      'unconfirmed-share',
+      'render',
+    ])
     .optional(),
   notifications: z.enum(['granted', 'denied']).default('granted'),
   /** Without this parameter, a simulated prompt asks for the result. */

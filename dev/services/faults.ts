@@ -84,6 +84,11 @@ export function createFaultyServices(
       files.error = new Error('simulated share failure');
       return { files };
     }
+    case 'unconfirmed-share': {
+      const files = createFakeFiles();
+      files.shareResult = 'unconfirmed';
+      return { files };
+    }
     case 'render':
       return { clock: failClockAtLaunch(clock) };
     case undefined:

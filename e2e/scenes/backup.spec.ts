@@ -30,6 +30,15 @@ defineScene('backup-export', {
   expectedText: 'The file is not encrypted',
 });
 
+defineScene('backup-export-unconfirmed', {
+  query: 'fault=unconfirmed-share',
+  async navigate(page) {
+    await openExport(page);
+    await pressButton(page, 'Export file');
+  },
+  expectedText: 'Did you save the file?',
+});
+
 defineScene('backup-export-failed', {
   query: 'fault=share',
   async navigate(page) {

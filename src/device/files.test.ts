@@ -79,9 +79,11 @@ describe.each([
     expect(mockEntries.get(url)).toBe(expectedContent);
   });
 
-  test('reports a dismissed sheet as cancelled', async () => {
+  test('reports a dismissed sheet as cancelled on iOS and unconfirmed on Android', async () => {
     Share.open.mockResolvedValue({ success: false, dismissedAction: true });
-    expect(await files[method](fileName, 'first')).toBe('cancelled');
+    expect(await files[method](fileName, 'first')).toBe(
+      Platform.select({ ios: 'cancelled', android: 'unconfirmed' }),
+    );
   });
 
   test('rejects when the sheet fails', async () => {

@@ -25,7 +25,9 @@ function prepareExportFile(fileName: string): File {
 // The file stays until `deleteCachedFiles`, because the receiving app may read it later.
 async function shareFile(file: File, mimeType: string): Promise<ShareResult> {
   const { success } = await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
-  return success ? 'shared' : 'cancelled';
+  if (success) return 'shared';
+  // Most Android apps return no result, which the library reports as a dismissal.
+  return Platform.OS === 'android' ? 'unconfirmed' : 'cancelled';
 }
 
 async function shareJson(fileName: string, json: string): Promise<ShareResult> {

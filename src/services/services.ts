@@ -43,7 +43,8 @@ export interface Telephony {
   openTextMessage(number: string, body?: string): Promise<void>;
 }
 
-export type ShareResult = 'shared' | 'cancelled';
+/** `unconfirmed`: the share sheet closed, and the platform does not report what the user did. */
+export type ShareResult = 'shared' | 'cancelled' | 'unconfirmed';
 
 export interface PickedFile {
   sizeBytes: number;

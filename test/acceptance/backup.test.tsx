@@ -60,6 +60,17 @@ describe('export', () => {
     expect(screen.queryByText(/didn’t work|was exported/)).not.toBeOnTheScreen();
   });
 
+  test.each([
+    ['Yes, it’s saved', '2027-01-14'],
+    ['Not yet', undefined],
+  ])('after an unconfirmed share, "%s" sets lastExportDate to %s', async (answer, expected) => {
+    const services = await renderExport();
+    services.files.shareResult = 'unconfirmed';
+    await pressButton('Export file');
+    await pressButton(answer);
+    expect(readStoredState(services).deviceSettings.lastExportDate).toBe(expected);
+  });
+
   test('reports a file that cannot be shared', async () => {
     const services = await renderExport();
     services.files.error = new Error('simulated share failure');

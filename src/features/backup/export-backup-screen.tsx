@@ -5,17 +5,18 @@ import { useState, type ReactElement } from 'react';
 
 import { formatDateWithYear } from '../../domain/dates';
 import { useServices } from '../../services/services-context';
-import { exportBackup } from '../../store/actions/backup';
+import { exportBackup, recordExportDate } from '../../store/actions/backup';
 import { summarizeRecords } from '../../store/backup-summary';
 import { useStore, useStoreState } from '../../store/store-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { PictureScreen } from '../../ui/screen/picture-screen';
+import { ConfirmSheet } from '../../ui/sheet/confirm-sheet';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useLockExemption } from '../app-lock/app-lock-context';
-import { useExclusiveTask } from '../settings/use-exclusive-task';
+import { useIsLocked, useLockExemption } from '../app-lock/app-lock-context';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { RecordSummaryCard } from './record-summary-card';
 
 const FAILURE_MESSAGE = 'The export didn’t work. Check your phone has free space, then try again.';
@@ -29,16 +30,29 @@ export function ExportBackupScreen(): ReactElement {
   const state = useStoreState();
   const { haptics } = useServices();
   const { showToast } = useToast();
+  const isLocked = useIsLocked();
   const runExemptTask = useLockExemption();
   const [hasFailed, setHasFailed] = useState(false);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   useAnnouncement(hasFailed ? FAILURE_MESSAGE : undefined);
+
+  function showSuccess(): void {
+    haptics.playSuccess();
+    showToast({ message: 'Your data was exported.' });
+  }
+
+  function confirmExport(): void {
+    setIsUnconfirmed(false);
+    recordExportDate(store);
+    showSuccess();
+  }
 
   const [shareFile, isSharing] = useExclusiveTask(async () => {
     setHasFailed(false);
     try {
-      if ((await runExemptTask(() => exportBackup(store))) === 'cancelled') return;
-      haptics.playSuccess();
-      showToast({ message: 'Your data was exported.' });
+      const result = await runExemptTask(() => exportBackup(store));
+      if (result === 'shared') showSuccess();
+      setIsUnconfirmed(result === 'unconfirmed');
     } catch {
       setHasFailed(true);
     }
@@ -68,6 +82,17 @@ export function ExportBackupScreen(): ReactElement {
         subtitle={formatLastExport(state.deviceSettings.lastExportDate)}
         summary={summarizeRecords(state)}
       />
+      {isUnconfirmed && !isLocked && (
+        <ConfirmSheet
+          title="Did you save the file?"
+          message="This phone doesn’t tell us. If you saved or sent it, we’ll note today as your last export."
+          confirmLabel="Yes, it’s saved"
+          confirmVariant="primary"
+          cancelLabel="Not yet"
+          onConfirm={confirmExport}
+          onCancel={() => setIsUnconfirmed(false)}
+        />
+      )}
     </PictureScreen>
   );
 }

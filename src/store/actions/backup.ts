@@ -4,6 +4,7 @@ import type { PickedFile, ShareResult } from '../../services/services';
 import { BackupError } from '../backup-error';
 import { parseBackup, serializeBackup, type BackupContents } from '../backup-format';
 import { summarizeRecords, type RecordSummary } from '../backup-summary';
+import { readCurrentDate } from '../current-date';
 import { ignoreWriteError } from '../errors';
 import { replaceAllRecords } from '../replace-records';
 import { runWrite } from '../run-write';
@@ -19,6 +20,11 @@ export interface Backup extends BackupContents {
   summary: RecordSummary;
 }
 
+/** A failed write is ignored, because the file has already been saved. */
+export function recordExportDate(store: Store): void {
+  ignoreWriteError(() => writeDeviceSettings(store, { lastExportDate: readCurrentDate(store) }));
+}
+
 /** Opens the share sheet with every record as JSON. Rejects when the file cannot be shared. */
 export async function exportBackup(store: Store): Promise<ShareResult> {
   const exportedAt = store.services.clock.getTimestamp();
@@ -28,9 +34,7 @@ export async function exportBackup(store: Store): Promise<ShareResult> {
 
   // Other apps show the file name, so it must not mention recovery.
   const result = await store.services.files.shareJson(`wellbeing-${exportDate}.json`, json);
-  if (result === 'shared') {
-    ignoreWriteError(() => writeDeviceSettings(store, { lastExportDate: exportDate }));
-  }
+  if (result === 'shared') recordExportDate(store);
   return result;
 }
 

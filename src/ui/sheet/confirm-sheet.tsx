@@ -9,16 +9,18 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
   cancelLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Asks before an action that loses data. */
+/** Asks a yes-or-no question, by default before an action that loses data. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel,
   onConfirm,
   onCancel,
@@ -30,7 +32,7 @@ export function ConfirmSheet({
       onClose={onCancel}
       footer={
         <>
-          <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+          <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </>
       }
