@@ -1,6 +1,6 @@
 import safetyFactData from './data/safety-facts.json';
 
-export interface SafetyNotice {
+interface SafetyNotice {
   title: string;
   text: string;
 }

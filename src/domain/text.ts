@@ -5,6 +5,8 @@ import { RuleError } from './rule-error';
 const CHARACTER_PATTERN =
   /\r\n|\p{Regional_Indicator}{2}|.(?:\p{Mark}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gsu;
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
 /** Counts characters as a reader sees them: an emoji or an accented letter is one. */
 export function countCharacters(text: string): number {
   return text.match(CHARACTER_PATTERN)?.length ?? 0;
@@ -12,7 +14,7 @@ export function countCharacters(text: string): number {
 
 /** "1,000" */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-GB');
+  return NUMBER_FORMAT.format(value);
 }
 
 export function pluralise(count: number, singular: string, plural = `${singular}s`): string {

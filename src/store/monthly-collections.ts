@@ -47,8 +47,8 @@ export function normalizeMonths<T>(months: ByMonth<T>): ByMonth<T> {
   return Object.fromEntries(entries.sort(([first], [second]) => compareStrings(first, second)));
 }
 
-export function groupByMonth(records: MonthlyRecord[]): ByMonth<MonthlyRecord> {
-  const months: ByMonth<MonthlyRecord> = {};
+export function groupByMonth<T extends MonthlyRecord>(records: T[]): ByMonth<T> {
+  const months: ByMonth<T> = {};
   for (const record of sortRecords(records)) {
     (months[getRecordMonth(record)] ??= []).push(record);
   }

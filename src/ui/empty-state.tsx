@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Illustration, type IllustrationName } from './illustration';
 import { Column } from './layout';
 import { Text } from './text';
 import { radius, spacing } from './tokens';
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -20,9 +22,19 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  // A short window gets a small picture, so that the action stays in view.
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const diameter = isShort ? 104 : 208;
   return (
-    <Column gap="xl" align="center" style={styles.container}>
-      <Illustration name={illustration} style={styles.picture} />
+    <Column
+      gap={isShort ? 'md' : 'xl'}
+      align="center"
+      style={{ paddingTop: isShort ? 0 : spacing.xxl, paddingBottom: spacing.lg }}
+    >
+      <Illustration
+        name={illustration}
+        style={{ width: diameter, height: diameter, borderRadius: radius.full }}
+      />
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -37,14 +49,5 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xxl, paddingBottom: spacing.lg },
-  // Yoga derives the height from the width before it applies maxWidth, so maxHeight is needed too.
-  picture: {
-    width: '58%',
-    maxWidth: 208,
-    maxHeight: 208,
-    aspectRatio: 1,
-    borderRadius: radius.full,
-  },
   text: { alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { PressableCard } from './card';
 import { Icon, IconTile } from './icon';
-import { Column, Row } from './layout';
-import { Text } from './text';
+import { Row } from './layout';
+import { TitledText } from './titled-text';
 import type { Tint } from './tokens';
 
 interface LinkCardProps {
@@ -21,12 +21,7 @@ export function LinkCard({ icon, tint, title, subtitle, onPress }: LinkCardProps
     <PressableCard label={`${title}. ${subtitle}`} onPress={onPress}>
       <Row>
         <IconTile icon={icon} tint={tint} />
-        <Column fill gap="xxs">
-          <Text variant="heading">{title}</Text>
-          <Text variant="secondary" color="textMuted">
-            {subtitle}
-          </Text>
-        </Column>
+        <TitledText fill title={title} subtitle={subtitle} />
         <Icon icon={ChevronRight} color="textMuted" size={20} />
       </Row>
     </PressableCard>

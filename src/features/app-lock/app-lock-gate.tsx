@@ -48,7 +48,13 @@ export function AppLockGate({ lockScreen, children }: AppLockGateProps): ReactEl
           {children}
         </View>
         {lockState.isLocked && (
-          <View role="dialog" aria-modal aria-label="App lock" style={StyleSheet.absoluteFill}>
+          <View
+            role="dialog"
+            aria-modal
+            accessibilityViewIsModal
+            aria-label="App lock"
+            style={StyleSheet.absoluteFill}
+          >
             {/* Mounted first, so that the Back handlers of `lockScreen` have priority over it. */}
             <InputBlocker />
             {lockScreen}

@@ -7,10 +7,10 @@ import { Button } from '../../ui/button';
 import { IconTile } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { PictureScreen } from '../../ui/screen/picture-screen';
+import { usePictureFraction } from '../../ui/screen/use-picture-fraction';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useExclusiveTask } from '../settings/use-exclusive-task';
-import { usePictureFraction } from '../onboarding/use-picture-fraction';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { useAppLock } from './app-lock-context';
 import { useAuthentication } from './use-authentication';
 

@@ -14,7 +14,7 @@ import { ConfirmSheet } from '../../ui/sheet/confirm-sheet';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useExclusiveTask } from '../settings/use-exclusive-task';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { useSaveHandler } from '../shared/use-save-handler';
 import { formatRecordCounts } from './record-counts';
 import { RecordSummaryCard } from './record-summary-card';

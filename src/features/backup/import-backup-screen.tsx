@@ -17,7 +17,7 @@ import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
 import { useLockExemption } from '../app-lock/app-lock-context';
-import { useExclusiveTask } from '../settings/use-exclusive-task';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { BACKUP_FAILURES } from './backup-failures';
 import { BackupPreview } from './backup-preview';
 

@@ -1,6 +1,5 @@
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { audioSources } from '../../content/audio-sources';
 import { exerciseGroups, type Exercise } from '../../content/exercises';
@@ -10,6 +9,7 @@ import { Button, ButtonRow, TextButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { PictureScreen } from '../../ui/screen/picture-screen';
 import { useCloseScreen } from '../../ui/screen/use-close-screen';
+import { usePictureFraction } from '../../ui/screen/use-picture-fraction';
 import { Text } from '../../ui/text';
 import { maxFontScale } from '../../ui/tokens';
 import { LiveCaption } from './live-caption';
@@ -21,7 +21,6 @@ import { usePlayback } from './use-playback';
 
 // The picture takes the height that the title, caption and controls leave.
 const PANEL_HEIGHT = 450;
-const MIN_PICTURE_FRACTION = 0.2;
 
 interface ExercisePlayerProps {
   exercise: Exercise;
@@ -33,7 +32,7 @@ interface ExercisePlayerProps {
 export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): ReactElement {
   const { AudioPlayer } = useServices();
   const closeScreen = useCloseScreen();
-  const { height } = useWindowDimensions();
+  const pictureFraction = usePictureFraction(PANEL_HEIGHT);
   const { logStatus, logListen, retrySave } = useListenLog(exercise.id);
   const playback = usePlayback(exercise.durationSec, logListen);
   const [isScriptOpen, setIsScriptOpen] = useState(false);
@@ -67,7 +66,7 @@ export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): Re
     <>
       <PictureScreen
         illustration={group.illustration}
-        pictureFraction={Math.max(MIN_PICTURE_FRACTION, 1 - PANEL_HEIGHT / height)}
+        pictureFraction={pictureFraction}
         exit="close"
         footer={footer}
       >

@@ -7,6 +7,7 @@ import { Chip } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 const LABEL = 'What are you feeling?';
 
@@ -19,6 +20,8 @@ export function TagPicker({ value, onChange }: TagPickerProps): ReactElement {
   // A restored entry can hold a tag that this release does not list.
   const options = [...new Set([...feelingTags, ...value])];
   const isFull = value.length >= MAX_MOOD_TAG_COUNT;
+  const countText = value.length > 0 ? `${value.length} of ${MAX_MOOD_TAG_COUNT}` : undefined;
+  useAnnouncement(countText);
 
   function toggleTag(tag: string): void {
     onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
@@ -28,10 +31,8 @@ export function TagPicker({ value, onChange }: TagPickerProps): ReactElement {
     <Column>
       <Row wrap gap="none" align="baseline" justify="space-between" style={styles.header}>
         <Text variant="heading">{LABEL}</Text>
-        <Text aria-live="polite" variant="secondary" color="textMuted">
-          {value.length === 0
-            ? `Up to ${MAX_MOOD_TAG_COUNT}`
-            : `${value.length} of ${MAX_MOOD_TAG_COUNT}`}
+        <Text variant="secondary" color="textMuted">
+          {countText ?? `Up to ${MAX_MOOD_TAG_COUNT}`}
         </Text>
       </Row>
       <Row role="group" aria-label={LABEL} wrap gap="sm">

@@ -7,13 +7,14 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, TextButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { PictureScreen } from '../../ui/screen/picture-screen';
+import { usePictureFraction } from '../../ui/screen/use-picture-fraction';
 import { Text } from '../../ui/text';
 import { durationMs, spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
-import { useExclusiveTask } from '../settings/use-exclusive-task';
 import { useProfileForm } from '../settings/use-profile-form';
 import { DEFAULT_REMINDER_TIME } from '../settings/use-reminder-handler';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { FORM_FAILURE_MESSAGE, useSaveHandler } from '../shared/use-save-handler';
 import { StepContent } from './step-content';
 import { StepIndicator } from './step-indicator';
@@ -21,7 +22,6 @@ import { getStepIds, INTRO_STEP_IDS, STEPS, type StepId } from './steps';
 import { SwipeArea } from './swipe-area';
 import { useIsSettled } from './use-is-settled';
 import { useOnboardingCompletion } from './use-onboarding-completion';
-import { usePictureFraction } from './use-picture-fraction';
 
 export function OnboardingScreen(): ReactElement {
   const isFocused = useIsFocused();

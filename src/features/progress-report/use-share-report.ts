@@ -4,7 +4,7 @@ import type { ProgressReport } from '../../domain/progress-report-model';
 import { useStore } from '../../store/store-context';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useLockExemption } from '../app-lock/app-lock-context';
-import { useExclusiveTask } from '../settings/use-exclusive-task';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { renderReportHtml } from './report-html';
 
 interface ReportSharing {
@@ -26,7 +26,7 @@ export function useShareReport(report: ProgressReport): ReportSharing {
     const html = renderReportHtml(report);
     try {
       const result = await runWithoutLock(() => services.files.sharePdf(fileName, html));
-      if (result === 'cancelled') return;
+      if (result !== 'shared') return;
       services.haptics.playSuccess();
       // Android does not report whether the receiving app sent the file.
       showToast({ message: 'Your report is with the app you chose.' });

@@ -6,7 +6,7 @@ import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Tint } from '../../ui/tokens';
-import { useIsNarrowLayout } from '../skills/use-is-narrow-layout';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 
 interface ActivityCardProps {
   icon: LucideIcon;

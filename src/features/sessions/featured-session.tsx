@@ -8,7 +8,7 @@ import { PictureCard } from '../../ui/card';
 import type { IllustrationName } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useIsNarrowLayout } from '../skills/use-is-narrow-layout';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { formatStatus } from './session-labels';
 import { ViewedStepsBar } from './session-row';
 

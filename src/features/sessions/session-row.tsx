@@ -14,7 +14,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { TickCircle } from '../../ui/tick-circle';
 import { size, spacing } from '../../ui/tokens';
-import { useIsNarrowLayout } from '../skills/use-is-narrow-layout';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 
 const THUMBNAIL_SIZE = 68;
 

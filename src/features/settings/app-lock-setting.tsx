@@ -7,9 +7,9 @@ import { useStore, useStoreState } from '../../store/store-context';
 import { SwitchRow } from '../../ui/list';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useAuthentication } from '../app-lock/use-authentication';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { useSaveHandler } from '../shared/use-save-handler';
 import { SettingNotice } from './setting-notice';
-import { useExclusiveTask } from './use-exclusive-task';
 
 export function AppLockSetting(): ReactElement {
   const store = useStore();

@@ -20,7 +20,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { FormTextField } from '../shared/form-text-field';
 import { useReopenStore } from '../shared/reopen-store-context';
 import type { StackScreenProps } from '../shared/routes';
-import { useExclusiveTask } from './use-exclusive-task';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 
 const CONFIRMATION_WORD = 'DELETE';
 

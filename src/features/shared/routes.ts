@@ -3,8 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SafetyPlan } from '../../domain/records';
 
-export type ToolsSection = 'skills' | 'exercises' | 'assessments';
-export type ProgressSection = 'challenges' | 'goals' | 'journal' | 'milestones';
+type ToolsSection = 'skills' | 'exercises' | 'assessments';
+type ProgressSection = 'challenges' | 'goals' | 'journal' | 'milestones';
 export type CrisisSection = 'overdose' | 'withdrawal';
 
 export type TabParamList = {

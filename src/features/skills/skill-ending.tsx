@@ -11,12 +11,12 @@ import { Pill } from '../../ui/pill';
 import { useCloseScreen } from '../../ui/screen/use-close-screen';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { HaloCircle } from './halo-circle';
 import { SkillFrame } from './skill-frame';
 import { SKILL_ICONS } from './skill-icons';
 import { SkillSupport } from './skill-support';
 import { UrgeOptions } from './urge-options';
-import { useIsNarrowLayout } from './use-is-narrow-layout';
 
 const URGE_ENDING = {
   heading: 'Still strong?',

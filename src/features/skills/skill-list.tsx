@@ -8,9 +8,9 @@ import { PictureCard, PressableCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { formatMinutes } from './format-minutes';
 import { SKILL_ICONS } from './skill-icons';
-import { useIsNarrowLayout } from './use-is-narrow-layout';
 
 const gridSkills = skills.filter(({ id }) => id !== URGE_SKILL_ID);
 

@@ -13,10 +13,10 @@ import { Text } from '../../ui/text';
 import { spacing, typography } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { BreathingCircle } from './breathing-circle';
 import { SkillFrame } from './skill-frame';
 import { SkillSupport } from './skill-support';
-import { useIsNarrowLayout } from './use-is-narrow-layout';
 import { useSkillTimer, type SkillTimerControls } from './use-skill-timer';
 
 /** Has no label in a narrow layout, where two rows of buttons would cover the instruction. */

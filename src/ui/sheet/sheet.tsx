@@ -5,7 +5,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,12 +46,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const openHelp = use(HelpContext);
   // The portal host sets no keys, so a sheet would inherit the closed state of the one it replaces.
   const key = useId();
+  // BottomSheet can keep its old position after a resize, such as in split screen.
+  const { width, height } = useWindowDimensions();
   if (!isFocused) return null;
   // BottomSheetModal is not used: it stays on screen if it is unmounted while opening.
   return (
     <Portal>
       <HelpContext key={key} value={props.onHelp ?? openHelp}>
-        <OpenSheet {...props} />
+        <OpenSheet key={`${width}x${height}`} {...props} />
       </HelpContext>
     </Portal>
   );

@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { TextButton } from '../button';
 import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
+import { Row } from '../layout';
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
 import { durationMs, maxFontScale, radius, size, spacing } from '../tokens';
@@ -33,7 +34,7 @@ export function ToastOutlet(): ReactElement | null {
         {message}
       </Text>
       {action && (
-        <>
+        <Row gap="none">
           <TextButton
             label={action.label}
             color="background"
@@ -49,7 +50,7 @@ export function ToastOutlet(): ReactElement | null {
             color="background"
             onPress={() => hideToast(toast)}
           />
-        </>
+        </Row>
       )}
     </Animated.View>
   );
