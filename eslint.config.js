@@ -60,6 +60,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': ['error', { alphabetize: { order: 'asc' } }],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },

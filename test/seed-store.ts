@@ -1,7 +1,7 @@
-import { createProfile } from '../src/store/actions/profile';
-import { markMilestonesCelebrated } from '../src/store/actions/milestones';
-import { createStore } from '../src/store/create-store';
 import type { ProfileInput } from '../src/domain/profile';
+import { markMilestonesCelebrated } from '../src/store/actions/milestones';
+import { createProfile } from '../src/store/actions/profile';
+import { createStore } from '../src/store/create-store';
 import type { Store } from '../src/store/store';
 import type { FakeServices } from './fakes/create-fake-services';
 

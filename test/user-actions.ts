@@ -37,7 +37,9 @@ export async function enterText(label: Name, text: string) {
 
 export function toggleSwitch(name: Name) {
   const control = screen.getByRole('switch', { name });
-  return flushUpdates(() => fireEvent(control, 'valueChange', !control.props.accessibilityState.checked));
+  return flushUpdates(() =>
+    fireEvent(control, 'valueChange', !control.props.accessibilityState.checked),
+  );
 }
 
 export function pressAndroidBack() {

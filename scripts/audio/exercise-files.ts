@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
 
 // npm scripts and Jest both run with the project root as the working directory.
