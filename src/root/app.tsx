@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ErrorScreen } from '../features/startup/error-screen';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/services-context';
+import { DoubleTapShield } from '../ui/double-tap-shield';
 import { StandaloneNavigator } from './standalone-navigator';
 import { StoreLoader } from './store-loader';
 
@@ -24,9 +25,11 @@ export function App({ services }: { services: Services }): ReactElement {
     <ServicesContext value={services}>
       <GestureHandlerRootView style={styles.root}>
         <KeyboardProvider>
-          <ErrorBoundary FallbackComponent={ErrorFallback}>
-            <StoreLoader />
-          </ErrorBoundary>
+          <DoubleTapShield>
+            <ErrorBoundary FallbackComponent={ErrorFallback}>
+              <StoreLoader />
+            </ErrorBoundary>
+          </DoubleTapShield>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </ServicesContext>

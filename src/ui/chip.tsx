@@ -26,7 +26,7 @@ export function Chip({ label, role, isSelected, isDisabled, onPress }: ChipProps
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
-      {isSelected && <Icon icon={Check} color="onPrimary" size={16} />}
+      {isSelected && <Icon icon={Check} color="onPrimary" size={14} />}
       <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </Text>
@@ -38,14 +38,15 @@ const useStyles = createThemedStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xxs,
     maxWidth: '100%',
     minHeight: size.minTouchTarget,
-    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.lg,
     backgroundColor: colors.surfaceMuted,
   },
-  selected: { backgroundColor: colors.primary },
+  // The check mark takes the place of padding, so that selecting a chip moves no other chip.
+  selected: { paddingHorizontal: spacing.sm, backgroundColor: colors.primary },
   disabled: { opacity: 0.5 },
 }));

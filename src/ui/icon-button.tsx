@@ -14,6 +14,7 @@ interface IconButtonProps {
   color?: ColorName;
   background?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -23,6 +24,7 @@ export function IconButton({
   color = 'text',
   background,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
@@ -31,6 +33,7 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       hitSlop={(size.touchTarget - size.minTouchTarget) / 2}
       style={[
         styles.button,

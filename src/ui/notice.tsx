@@ -47,5 +47,10 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.lg, borderRadius: radius.md },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 });

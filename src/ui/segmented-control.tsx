@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     minHeight: size.touchTarget - 2 * spacing.xs,
-    paddingHorizontal: spacing.xs + spacing.xxs,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

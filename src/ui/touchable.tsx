@@ -1,18 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
+import { ReportTapContext } from './double-tap-shield';
+
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   role: Role;
   label: string;
   onPress: () => void;
+  /** Set this on a control that people press several times in a row, such as a skip button. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -22,9 +27,19 @@ export function Touchable({
   role,
   label,
   onPress,
+  isRepeatable,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const reportTap = use(ReportTapContext);
+
+  function handlePress(event?: GestureResponderEvent): void {
+    // A press from a screen reader or a keyboard has no position.
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (pageX && pageY && !isRepeatable) reportTap?.({ pageX, pageY });
+    onPress();
+  }
+
   return (
     <Pressable
       {...pressableProps}
@@ -32,7 +47,7 @@ export function Touchable({
       aria-label={label}
       // iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
       aria-valuetext={Platform.OS === 'ios' && role === 'tab' ? 'tab' : undefined}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -1,0 +1,54 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp } from '../support/open-app';
+import { enterText, pressButton } from '../support/user-actions';
+
+/** Taps the same position twice. The clock is paused so that a slow machine keeps the interval. */
+async function doubleTapButton(page, name) {
+  const button = page.getByRole('button', { name, exact: true });
+  await button.click({ trial: true });
+  const { x, y, width, height } = await button.boundingBox();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.runFor(200);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+}
+
+test('shows the crisis numbers uncovered after a double tap on Get help', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Settings');
+  await doubleTapButton(page, 'Get help');
+  await expect(page.getByRole('button', { name: /^Call 999/ })).toBeVisible();
+});
+
+test('stays on Today after a double tap on the mood sheet’s Save', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Awful');
+  await enterText(page, 'Note', 'A hard night');
+  await doubleTapButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Talk to someone' })).toBeVisible();
+});
+
+test('does not skip the withdrawal warning after a double tap on Next', async ({ page }) => {
+  await openApp(page, { profile: null });
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Next');
+  await doubleTapButton(page, 'Next');
+  await expect(page.getByRole('button', { name: 'I understand' })).toBeVisible();
+});
+
+test('advances a skill by one step after a double tap', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Having an urge?');
+  await doubleTapButton(page, 'Next step');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '2');
+});
+
+test('ticks a challenge once after a double tap', async ({ page }) => {
+  await openApp(page, { query: 'fixture=sample' });
+  const checkbox = page.getByRole('checkbox').first();
+  await checkbox.dblclick({ delay: 20 });
+  await expect(checkbox).toBeChecked();
+});
