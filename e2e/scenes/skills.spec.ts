@@ -30,7 +30,7 @@ defineScene('skill-running', {
     await startSkill(page, /^Slow breathing/, 2);
     await freezeClock(page);
   },
-  expectedText: 'Make the out-breath long',
+  expectedText: 'Longer breaths out',
 });
 
 defineScene('skill-paused', {

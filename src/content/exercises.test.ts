@@ -51,7 +51,7 @@ test('repeats no line between exercises', () => {
 });
 
 test('getExercise throws for an unknown ID', () => {
-  expect(() => getExercise('missing')).toThrow('Unknown exerciseId "missing"');
+  expect(() => getExercise('missing')).toThrow('Unknown exercise id "missing"');
 });
 
 test('findExercise returns undefined for an unknown ID', () => {

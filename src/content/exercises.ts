@@ -1,3 +1,4 @@
+import { getById } from '../domain/collections';
 import aKinderVoice from './data/exercises/scripts/a-kinder-voice.json';
 import drivingTheBus from './data/exercises/scripts/driving-the-bus.json';
 import leavesOnAStream from './data/exercises/scripts/leaves-on-a-stream.json';
@@ -78,7 +79,5 @@ export function findExercise(exerciseId: string): Exercise | undefined {
 }
 
 export function getExercise(exerciseId: string): Exercise {
-  const exercise = findExercise(exerciseId);
-  if (exercise === undefined) throw new RangeError(`Unknown exerciseId "${exerciseId}"`);
-  return exercise;
+  return getById(exercises, exerciseId, 'exercise');
 }

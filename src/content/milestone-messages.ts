@@ -1,5 +1,5 @@
+import { getById } from '../domain/collections';
 import milestoneData from './data/milestones.json';
-import { getById } from './get-by-id';
 
 interface MilestoneMessage {
   id: string;

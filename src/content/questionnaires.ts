@@ -1,8 +1,8 @@
+import { getById } from '../domain/collections';
 import guidanceData from './data/questionnaire-guidance.json';
 import gad7 from './data/questionnaires/gad7.json';
 import k6 from './data/questionnaires/k6.json';
 import phq9 from './data/questionnaires/phq9.json';
-import { getById } from './get-by-id';
 
 /** The inclusive range of totals that has this `label`. */
 interface Band {
@@ -62,9 +62,4 @@ export const questionnaires: readonly Questionnaire[] = [
 
 export function getQuestionnaire(id: string): Questionnaire {
   return getById(questionnaires, id, 'questionnaire');
-}
-
-/** For IDs in user records: a restored backup may name a questionnaire that this release lacks. */
-export function findQuestionnaire(id: string): Questionnaire | undefined {
-  return questionnaires.find((questionnaire) => questionnaire.id === id);
 }

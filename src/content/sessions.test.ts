@@ -52,6 +52,20 @@ test.each([
   expect(getSession(sessionId).steps.flatMap((step) => step.links ?? [])).toContain(link);
 });
 
+// Unquoted, a title such as Make room reads as part of the sentence around it.
+test('quotes the title of a skill or exercise in the step that opens it', () => {
+  const titles = new Map([...skills, ...exercises].map(({ id, title }) => [id, title]));
+  const unquotedSteps = allSteps.filter(
+    (step) => 'refId' in step && new RegExp(`(?<!“)${titles.get(step.refId)}`).test(step.body),
+  );
+
+  expect(unquotedSteps.map(({ id }) => id)).toEqual([]);
+});
+
+test('warns about lower tolerance in week 1', () => {
+  expect(getProse(getSession('week-01'))).toMatch(/tolerance falls/);
+});
+
 test('getSession names an unknown ID in its error', () => {
   expect(() => getSession('week-13')).toThrow('Unknown session id "week-13"');
 });

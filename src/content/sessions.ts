@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getById } from '../domain/collections';
 import week01 from './data/sessions/week-01.json';
 import week02 from './data/sessions/week-02.json';
 import week03 from './data/sessions/week-03.json';
@@ -12,7 +13,6 @@ import week09 from './data/sessions/week-09.json';
 import week10 from './data/sessions/week-10.json';
 import week11 from './data/sessions/week-11.json';
 import week12 from './data/sessions/week-12.json';
-import { getById } from './get-by-id';
 
 const baseStepSchema = z.strictObject({
   /** Unique across all sessions. Saved progress refers to it, so it must not change. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { getById } from '../domain/collections';
 import skillData from './data/skills.json';
-import { getById } from './get-by-id';
 
 export const URGE_SKILL_ID = 'ride-the-urge';
 export const ANCHOR_SKILL_ID = 'anchor-points';

@@ -8,9 +8,14 @@ export function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
-export function getById<T extends Identified>(records: readonly T[], id: string): T {
+/** Throws for an unknown `id`. `typeName` names the record type in the error message. */
+export function getById<T extends Identified>(
+  records: readonly T[],
+  id: string,
+  typeName = 'record',
+): T {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new RangeError(`no record has id ${id}`);
+  if (!record) throw new RangeError(`Unknown ${typeName} id "${id}"`);
   return record;
 }
 
@@ -28,4 +33,9 @@ export function removeById<T extends Identified>(records: readonly T[], id: stri
 /** Compares by reference, which lets an action skip a write that would change nothing. */
 export function hasSameRecords<T>(first: readonly T[], second: readonly T[]): boolean {
   return first.length === second.length && first.every((record, index) => record === second[index]);
+}
+
+/** Removes `item` if `items` includes it, and appends it otherwise. */
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
