@@ -7,11 +7,6 @@ import { pressButton } from '../support/user-actions';
 
 const { title, captions } = getExercise('leaves-on-a-stream');
 
-/** Excludes the invisible copies that reserve the caption's height. */
-function getCaption(page, text) {
-  return page.getByText(text).and(page.locator(':not([aria-hidden="true"])'));
-}
-
 test.beforeEach(async ({ page }) => {
   await openApp(page);
   await openExercise(page, title);
@@ -19,18 +14,18 @@ test.beforeEach(async ({ page }) => {
 
 test('advances the time and the captions while the MP3 plays', async ({ page }) => {
   await expect(page.getByText(/^0:0[2-9]$/)).toBeVisible();
-  await expect(getCaption(page, captions[0].text)).toBeVisible();
-  await expect(getCaption(page, captions[1].text)).toBeVisible();
+  await expect(page.getByText(captions[0].text)).toBeVisible();
+  await expect(page.getByText(captions[1].text)).toBeVisible();
   await expect(page.getByText(/^0:1\d$/)).toBeVisible();
 });
 
-test('keeps the height of the caption area on every line', async ({ page }) => {
+test('keeps the controls still on every caption', async ({ page }) => {
   await pressButton(page, 'Pause');
-  const captionArea = page.getByText(captions.at(-1).text).first().locator('..');
-  const expectedBox = await captionArea.boundingBox();
+  const playButton = page.getByRole('button', { name: 'Play', exact: true });
+  const expectedBox = await playButton.boundingBox();
   for (let skipCount = 0; skipCount < 12; skipCount++) {
     await pressButton(page, 'Forward 15 seconds');
-    expect(await captionArea.boundingBox()).toEqual(expectedBox);
+    expect(await playButton.boundingBox()).toEqual(expectedBox);
   }
 });
 

@@ -52,6 +52,17 @@ defineScene('exercise-finished', {
   expectedText: 'you made time for it',
 });
 
+defineScene('exercise-skipped-to-end', {
+  async navigate(page) {
+    await openExercise(page, 'Driving the bus');
+    await page.getByRole('button', { name: 'Pause', exact: true }).waitFor();
+    await page.locator('video').evaluate((video: HTMLVideoElement) => {
+      video.currentTime = video.duration;
+    });
+  },
+  expectedText: 'You reached the end',
+});
+
 defineScene('exercise-save-failed', {
   query: 'fault=write',
   async navigate(page) {

@@ -54,7 +54,7 @@ defineScene('sessions-waiting-for-group', {
   profile: { mode: 'group', programmeWeek: 1 },
   seed: (store) => completeWeek(store, 1),
   navigate: openSessionList,
-  expectedText: 'Change group week',
+  expectedText: 'Your group is on week 1',
 });
 
 defineScene('sessions-finished', {
@@ -75,6 +75,8 @@ defineScene('today-group-week-question', {
 defineStepScene('session-first-step', { stepNumber: 1, expectedText: 'Come as you are' });
 
 defineStepScene('session-tip', { week: 4, stepNumber: 2, expectedText: 'Try saying' });
+
+defineStepScene('session-first-safety', { stepNumber: 2, expectedText: 'When it’s an emergency' });
 
 defineStepScene('session-safety', { week: 6, stepNumber: 7, expectedText: 'About naloxone' });
 
@@ -131,6 +133,13 @@ defineStepScene('session-challenge-limit', {
   stepNumber: 9,
   seed: fillChallengeWeek,
   expectedText: 'Your week is full',
+});
+
+defineStepScene('session-all-steps', {
+  week: 7,
+  stepNumber: 4,
+  navigate: (page) => pressButton(page, 'All steps'),
+  expectedText: 'Week 7 · In progress',
 });
 
 defineScene('session-review', {

@@ -1,33 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { audioSources } from '../../src/content/audio-sources';
-import { exerciseGroups, exercises, getExercise } from '../../src/content/exercises';
+import { exerciseGroups, exercises } from '../../src/content/exercises';
 import { ExerciseScreen } from '../../src/features/exercises/exercise-screen';
 import { TabNavigator } from '../../src/root/tab-navigator';
 import { setAppLockEnabled } from '../../src/store/actions/device-settings';
-import { flushUpdates, readStoredState, renderApp, resumeApp } from '../render-app';
+import {
+  DURATION_SEC,
+  EXERCISE,
+  EXERCISE_BUTTON,
+  loadAudio,
+  openExercise,
+  playRange,
+  playToEnd,
+  readLogs,
+  startExercise,
+} from '../exercise-actions';
+import { flushUpdates, renderApp, resumeApp } from '../render-app';
 import { openTab, pressButton, pressButtonTwice } from '../user-actions';
-
-const DURATION_SEC = 300;
-const EXERCISE = getExercise('leaves-on-a-stream');
-const EXERCISE_BUTTON = /^Leaves on a stream/;
-
-async function openExercise(options?) {
-  const services = await renderApp(options);
-  await openTab('Tools', 'Exercises');
-  await pressButton(EXERCISE_BUTTON);
-  return services;
-}
-
-function loadAudio(services) {
-  return flushUpdates(() => services.audio.props.onLoad(DURATION_SEC));
-}
-
-async function startExercise(options?) {
-  const services = await openExercise(options);
-  await loadAudio(services);
-  return services;
-}
 
 async function startExerciseAndLock() {
   const services = await startExercise({ seed: (store) => setAppLockEnabled(store, true) });
@@ -36,29 +26,10 @@ async function startExerciseAndLock() {
   return services;
 }
 
-/** Emits one progress event for each second of clock time. */
-function playRange(services, startSec, endSec) {
-  return flushUpdates(() => {
-    for (let positionSec = startSec + 1; positionSec <= endSec; positionSec++) {
-      services.clock.advance({ seconds: 1 });
-      services.audio.props.onProgress(positionSec);
-    }
-  });
-}
-
-async function playToEnd(services) {
-  await playRange(services, 0, DURATION_SEC);
-  await flushUpdates(() => services.audio.props.onEnd());
-}
-
 async function failExercise() {
   const services = await openExercise();
   await flushUpdates(() => services.audio.props.onError());
   return services;
-}
-
-function readLogs(services) {
-  return Object.values(readStoredState(services).practiceLogs).flat();
 }
 
 describe('the list', () => {
@@ -85,94 +56,6 @@ describe('the list', () => {
     await pressButtonTwice(EXERCISE_BUTTON);
     expect(screen.UNSAFE_getAllByType(ExerciseScreen)).toHaveLength(1);
   });
-});
-
-describe('the 80% rule', () => {
-  test('acceptance check 10: logs an exercise that was played to 80%', async () => {
-    const services = await startExercise();
-    await playRange(services, 0, 240);
-    expect(readLogs(services)).toMatchObject([{ kind: 'exercise', refId: EXERCISE.id }]);
-  });
-
-  test('acceptance check 10: logs nothing after stopping at 50%', async () => {
-    const services = await startExercise();
-    await playRange(services, 0, 150);
-    await pressButton('Close');
-    expect(readLogs(services)).toEqual([]);
-  });
-
-  test('logs nothing at 239 of 300 seconds', async () => {
-    const services = await startExercise();
-    await playRange(services, 0, 239);
-    expect(readLogs(services)).toEqual([]);
-  });
-
-  test('says that the listen was saved', async () => {
-    const services = await startExercise();
-    await playRange(services, 0, 240);
-    expect(screen.getByText('Saved to your practice')).toBeOnTheScreen();
-  });
-
-  test('adds no log after rewinding within one listen', async () => {
-    const services = await startExercise();
-    await playRange(services, 0, 240);
-    await pressButton('Back 15 seconds');
-    await playRange(services, 225, 300);
-    expect(readLogs(services)).toHaveLength(1);
-  });
-
-  test('logs a new listen again', async () => {
-    const services = await startExercise();
-    await playToEnd(services);
-    await pressButton('Listen again');
-    await loadAudio(services);
-    await playRange(services, 0, 240);
-    expect(readLogs(services)).toHaveLength(2);
-  });
-
-  test('logs nothing for 16 skips', async () => {
-    const services = await startExercise();
-    for (let skipCount = 1; skipCount <= 16; skipCount++) {
-      await pressButton('Forward 15 seconds');
-      await flushUpdates(() => services.audio.props.onProgress(skipCount * 15));
-    }
-    expect(screen.getByText('4:00')).toBeOnTheScreen();
-    expect(readLogs(services)).toEqual([]);
-  });
-
-  test.each([
-    { gapSec: 270, expectedLogCount: 1 },
-    { gapSec: 60, expectedLogCount: 0 },
-  ])(
-    'writes $expectedLogCount log when events stop at 30 s and the end comes $gapSec s later',
-    async ({ gapSec, expectedLogCount }) => {
-      const services = await startExercise();
-      await playRange(services, 0, 30);
-      await flushUpdates(() => services.lifecycle.emit('background'));
-      services.clock.advance({ seconds: gapSec });
-      await flushUpdates(() => services.audio.props.onEnd());
-      expect(readLogs(services)).toHaveLength(expectedLogCount);
-    },
-  );
-
-  test('does not claim a save that failed', async () => {
-    const services = await startExercise();
-    services.storage.failWrites();
-    await playToEnd(services);
-    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
-  });
-
-  test.each(['Retry', 'Save it now'])(
-    'saves one log from "%s" after a failed write',
-    async (name) => {
-      const services = await startExercise();
-      services.storage.failWrites();
-      await playToEnd(services);
-      services.storage.restoreWrites();
-      await pressButtonTwice(name);
-      expect(readLogs(services)).toHaveLength(1);
-    },
-  );
 });
 
 describe('the player', () => {
@@ -327,6 +210,12 @@ describe('a recording that does not load', () => {
     services.clock.advance({ seconds: DURATION_SEC });
     await pressButton('Read it instead');
     expect(readLogs(services)).toEqual([]);
+  });
+
+  test('treats a duration of 0 as unavailable', async () => {
+    const services = await openExercise();
+    await flushUpdates(() => services.audio.props.onLoad(0));
+    expect(screen.getByText('Exercise unavailable')).toBeOnTheScreen();
   });
 
   test('still offers the script', async () => {

@@ -97,6 +97,14 @@ describe('the Sessions tab', () => {
     expect(screen.getByRole('button', { name: 'Start week 5' })).toBeOnTheScreen();
   });
 
+  test('opens the next week after the group week is changed from the list', async () => {
+    await openSessionList({ profile: groupInWeek(3) });
+    await pressButton(/^Your group is on week 3/);
+    await pressControl('radio', 'Week 4');
+    await pressButton('Save');
+    expect(getOpenWeeks()).toEqual([1, 2, 3, 4]);
+  });
+
   test('counts the completed weeks', async () => {
     await openSessionList({ seed: (store, services) => completeWeeks(store, services, 3) });
     expect(screen.getByText('3 of 12 complete')).toBeOnTheScreen();

@@ -52,6 +52,13 @@ describe('the timer', () => {
     expect(getHeading('Breathe')).toBeOnTheScreen();
   });
 
+  test('plays a haptic when the step changes', async () => {
+    const services = await startSkill();
+    services.haptics.played.length = 0;
+    await advanceTimers(services, 20);
+    expect(services.haptics.played).toEqual(['selection']);
+  });
+
   test('skips the rest of a step on "Next step"', async () => {
     await startSkill();
     await pressButton('Next step');
@@ -132,11 +139,17 @@ describe('the practice log', () => {
     expect(readLogs(services)).toHaveLength(2);
   });
 
-  test('is reported as saved only once the write succeeds', async () => {
+  test('is not reported as saved after a failed write', async () => {
     const services = await startSkill();
     services.storage.failWrites();
     await advanceTimers(services, 60);
     expect(screen.queryByText('Saved to your practice history')).not.toBeOnTheScreen();
+  });
+
+  test('is reported as saved after Retry', async () => {
+    const services = await startSkill();
+    services.storage.failWrites();
+    await advanceTimers(services, 60);
     services.storage.restoreWrites();
     await pressButton('Retry');
     expect(screen.getByText('Saved to your practice history')).toBeOnTheScreen();
@@ -170,6 +183,12 @@ describe('the urge skill', () => {
   test('closes with "Still strong?"', async () => {
     await finishUrgeSkill(await startSkill('Ride the urge'));
     expect(getHeading('Still strong?')).toBeOnTheScreen();
+  });
+
+  test('closes on "Done for now"', async () => {
+    await finishUrgeSkill(await startSkill('Ride the urge'));
+    await pressButton('Done for now');
+    expect(screen.getByRole('tab', { name: 'Tools' })).toBeSelected();
   });
 
   test.each([

@@ -10,8 +10,10 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
+import { TitledText } from '../../ui/titled-text';
 import { radius, size, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { formatMinutes } from '../skills/format-minutes';
 
 const PICTURE_HEIGHT = 172;
 
@@ -34,7 +36,7 @@ function ExerciseRow({ exercise }: { exercise: Exercise }): ReactElement {
         <Row wrap gap="none" justify="space-between" style={styles.titleRow}>
           <Text variant="heading">{title}</Text>
           <Text variant="secondary" color="textMuted">
-            {minuteCount} min
+            {formatMinutes(durationSec)}
           </Text>
         </Row>
         <Text variant="secondary" color="textMuted">
@@ -50,14 +52,7 @@ export function ExerciseList(): ReactElement {
     <>
       {exerciseGroups.map(({ id, title, summary, illustration }) => (
         <PictureCard key={id} illustration={illustration} pictureHeight={PICTURE_HEIGHT}>
-          <Column gap="xxs">
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            <Text variant="secondary" color="textMuted">
-              {summary}
-            </Text>
-          </Column>
+          <TitledText isHeading titleVariant="title" title={title} subtitle={summary} />
           {exercises
             .filter(({ group }) => group === id)
             .map((exercise) => (

@@ -1,5 +1,6 @@
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { audioSources } from '../../content/audio-sources';
 import { exerciseGroups, type Exercise } from '../../content/exercises';
@@ -20,7 +21,7 @@ import { useListenLog } from './use-listen-log';
 import { usePlayback } from './use-playback';
 
 // The picture takes the height that the title, caption and controls leave.
-const PANEL_HEIGHT = 450;
+const PANEL_HEIGHT = 420;
 
 interface ExercisePlayerProps {
   exercise: Exercise;
@@ -32,7 +33,7 @@ interface ExercisePlayerProps {
 export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): ReactElement {
   const { AudioPlayer } = useServices();
   const closeScreen = useCloseScreen();
-  const pictureFraction = usePictureFraction(PANEL_HEIGHT);
+  const pictureFraction = usePictureFraction(PANEL_HEIGHT + useSafeAreaInsets().bottom);
   const { logStatus, logListen, retrySave } = useListenLog(exercise.id);
   const playback = usePlayback(exercise.durationSec, logListen);
   const [isScriptOpen, setIsScriptOpen] = useState(false);

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Exercise } from '../../content/exercises';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { durationMs } from '../../ui/tokens';
+import { durationMs, maxFontScale, typography } from '../../ui/tokens';
+
+/** The height of a long caption. Reserving it keeps the scroll offset when a short one follows. */
+const MIN_LINE_COUNT = 4;
 
 interface LiveCaptionProps {
   exercise: Exercise;
@@ -15,32 +17,18 @@ interface LiveCaptionProps {
 
 /** Shows the line being spoken, and keeps it through the silence that follows. */
 export function LiveCaption({ exercise, positionSec }: LiveCaptionProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typography.quote.lineHeight * Math.min(fontScale, maxFontScale.title);
   const { captions, summary } = exercise;
   const currentCaption = captions.findLast(({ startSec }) => Math.floor(startSec) <= positionSec);
   const currentText = currentCaption?.text ?? `${summary}.`;
   return (
-    <Row gap="none" align="flex-start">
-      {/* Invisible copies reserve the height of the tallest line, at any width and text size. */}
-      {captions.map(({ text, startSec }) => (
-        <Text key={startSec} aria-hidden variant="quote" style={[styles.layer, styles.invisible]}>
-          {text}
-        </Text>
-      ))}
-      <Animated.View
-        key={currentText}
-        entering={FadeIn.duration(durationMs.transition)}
-        style={styles.layer}
-      >
+    <View style={{ minHeight: lineHeight * MIN_LINE_COUNT }}>
+      <Animated.View key={currentText} entering={FadeIn.duration(durationMs.transition)}>
         <Text variant="quote" color="textMuted">
           {currentText}
         </Text>
       </Animated.View>
-    </Row>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margin stacks the children of the row on top of each other.
-  layer: { width: '100%', marginRight: '-100%', flexShrink: 0 },
-  invisible: { opacity: 0 },
-});

@@ -39,6 +39,7 @@ function SkipButton({ direction, playback }: SkipButtonProps): ReactElement {
     <Touchable
       role="button"
       label={label}
+      isRepeatable
       disabled={isLoading}
       onPress={() => playback.skipBy(offsetSec)}
       style={[styles.skipButton, isLoading && styles.disabled]}

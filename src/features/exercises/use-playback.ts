@@ -53,6 +53,8 @@ export function usePlayback(expectedDurationSec: number, onComplete: () => void)
   }
 
   function handleLoad(loadedDurationSec: number): void {
+    // A file with no audio would otherwise reach 80% of its duration at once.
+    if (!(loadedDurationSec > 0)) return setStatus('unavailable');
     setStatus('ready');
     setDurationSec(loadedDurationSec);
     updateListen((listen, nowMs) =>

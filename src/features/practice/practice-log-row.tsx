@@ -12,9 +12,9 @@ import type { PracticeLog } from '../../domain/records';
 import { useServices } from '../../services/services-context';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { LinkCard } from '../../ui/link-card';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { findPracticeTool, useOpenPracticeTool } from './practice-tool';
 
 interface PracticeLogRowProps {
@@ -45,12 +45,11 @@ export function PracticeLogRow({ log, currentDate }: PracticeLogRowProps): React
     <Card>
       <Row accessible>
         <IconTile icon={Archive} tint="neutral" />
-        <Column fill gap="xxs">
-          <Text variant="heading">Another {log.kind}</Text>
-          <Text variant="secondary" color="textMuted">
-            {subtitle} · Not in this version of the app
-          </Text>
-        </Column>
+        <TitledText
+          fill
+          title={`Another ${log.kind}`}
+          subtitle={`${subtitle} · Not in this version of the app`}
+        />
       </Row>
     </Card>
   );

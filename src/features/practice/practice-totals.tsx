@@ -22,7 +22,7 @@ export function PracticeTotals({ logs }: { logs: readonly PracticeLog[] }): Reac
   const skillCount = logs.filter(({ kind }) => kind === 'skill').length;
   const exerciseCount = logs.length - skillCount;
   return (
-    <PictureCard illustration="harbour" pictureHeight={130}>
+    <PictureCard illustration="harbour" pictureHeight={156}>
       <Row wrap>
         <Total count={skillCount} label={`${pluralise(skillCount, 'skill')} practised`} />
         <Total count={exerciseCount} label={`${pluralise(exerciseCount, 'exercise')} heard`} />

@@ -8,6 +8,7 @@ import { PictureCard } from '../../ui/card';
 import type { IllustrationName } from '../../ui/illustration';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { formatStatus } from './session-labels';
 import { ViewedStepsBar } from './session-row';
@@ -28,17 +29,12 @@ function FeaturedCard({
   children,
 }: FeaturedCardProps): ReactElement {
   return (
-    <PictureCard illustration={illustration} pictureHeight={useIsNarrowLayout() ? 120 : 168}>
+    <PictureCard illustration={illustration} pictureHeight={useIsNarrowLayout() ? 156 : 184}>
       <Column gap="xs">
         <Text variant="caption" color="textMuted">
           {caption}
         </Text>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {message}
-        </Text>
+        <TitledText isHeading titleVariant="title" title={title} subtitle={message} />
       </Column>
       {children}
     </PictureCard>
@@ -85,19 +81,7 @@ export function FeaturedSession({ status, currentDate }: FeaturedSessionProps): 
   };
 
   if (status.state === 'locked') {
-    return status.lock.reason === 'group_week' ? (
-      <FeaturedCard
-        {...cardProps}
-        message="You’re up to date. This opens when your group moves on."
-      >
-        <Button
-          label="Change group week"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('ProgrammeForm')}
-        />
-      </FeaturedCard>
-    ) : (
+    return (
       <FeaturedCard
         {...cardProps}
         message="You’re up to date. The days in between are for trying things out."

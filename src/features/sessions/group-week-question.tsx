@@ -10,7 +10,7 @@ import { Button, ButtonRow, TextButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { spacing } from '../../ui/tokens';
 import { useProfile } from '../shared/use-profile';
 import { useSaveHandler } from '../shared/use-save-handler';
@@ -32,14 +32,12 @@ export function GroupWeekQuestion(): ReactElement | null {
     <Card style={{ paddingBottom: spacing.sm }}>
       <Row>
         <IconTile icon={Users} tint="info" />
-        <Column fill gap="xxs">
-          <Text role="heading" variant="heading">
-            Has your group moved on?
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            The app has you on week {currentWeek}.
-          </Text>
-        </Column>
+        <TitledText
+          fill
+          isHeading
+          title="Has your group moved on?"
+          subtitle={`The app has you on week ${currentWeek}.`}
+        />
       </Row>
       <Column gap="xs">
         <ButtonRow>

@@ -7,19 +7,16 @@ import { useServices } from '../../services/services-context';
 import { completeSession, saveSessionDraft } from '../../store/actions/sessions';
 import { useStore } from '../../store/store-context';
 import { Button } from '../../ui/button';
-import { PictureScreen } from '../../ui/screen/picture-screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
 import type { StackScreenProps } from '../shared/routes';
 import { useSaveHandler } from '../shared/use-save-handler';
+import { SessionFrame } from './session-frame';
 import { SessionOverview } from './session-overview';
 import { StepContent } from './step-content';
 import { StepFooter } from './step-footer';
 import { StepPosition } from './step-position';
 import { useSessionDraft } from './use-session-draft';
-
-/** After the first step the picture is shorter, so that callouts and activities are in view. */
-const PICTURE_FRACTIONS = { opening: 0.3, reading: 0.19 };
 
 export function SessionScreen({ navigation, route }: StackScreenProps<'Session'>): ReactElement {
   const store = useStore();
@@ -49,13 +46,13 @@ export function SessionScreen({ navigation, route }: StackScreenProps<'Session'>
     navigation.popTo('Tabs', { screen: 'Sessions' });
   });
 
-  // A review starts at the overview and returns to it; a first reading does the same with the steps.
-  const canReturn = isFocused && isOverviewOpen !== isReview;
-  useBackButton(() => setIsOverviewOpen(isReview), canReturn);
-  useBackButton(
-    () => openStep(stepIndex - 1),
-    isFocused && !isReview && !isOverviewOpen && stepIndex > 0,
-  );
+  function goBack(): void {
+    if (isReview) setIsOverviewOpen(true);
+    else openStep(isOverviewOpen ? stepIndex : stepIndex - 1);
+  }
+
+  const isAtStart = isReview ? isOverviewOpen : !isOverviewOpen && stepIndex === 0;
+  useBackButton(goBack, isFocused && !isAtStart);
   useAnnouncement(
     step ? `Step ${stepIndex + 1} of ${session.steps.length}. ${step.title}` : session.title,
   );
@@ -72,13 +69,7 @@ export function SessionScreen({ navigation, route }: StackScreenProps<'Session'>
 
   return (
     <>
-      <PictureScreen
-        illustration={session.illustration}
-        pictureFraction={PICTURE_FRACTIONS[step && stepIndex > 0 ? 'reading' : 'opening']}
-        exit="close"
-        scrollKey={step?.id}
-        footer={footer}
-      >
+      <SessionFrame session={session} step={step} footer={footer}>
         {step ? (
           <>
             <StepPosition
@@ -91,7 +82,7 @@ export function SessionScreen({ navigation, route }: StackScreenProps<'Session'>
         ) : (
           <SessionOverview {...stepProps} />
         )}
-      </PictureScreen>
+      </SessionFrame>
       {discardSheet}
     </>
   );

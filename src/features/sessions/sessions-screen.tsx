@@ -8,6 +8,7 @@ import { TabScreen } from '../../ui/screen/screen';
 import { ScrollContent } from '../../ui/screen/scroll-content';
 import { SectionHeader } from '../../ui/section-header';
 import { FeaturedSession } from './featured-session';
+import { GroupWeekLink } from './group-week-link';
 import { formatStatus } from './session-labels';
 import { SessionRow } from './session-row';
 
@@ -25,6 +26,7 @@ export function SessionsScreen(): ReactElement {
           status={findNextSession(sessions, records, currentDate)}
           currentDate={currentDate}
         />
+        <GroupWeekLink />
         <SectionHeader
           title="All weeks"
           detail={`${completedCount} of ${sessions.length} complete`}

@@ -8,6 +8,7 @@ import { PictureCard, PressableCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { formatMinutes } from './format-minutes';
 import { SKILL_ICONS } from './skill-icons';
@@ -19,13 +20,8 @@ function UrgeCard({ onStart }: { onStart: () => void }): ReactElement {
   return (
     <PictureCard illustration="wave" pictureHeight={isNarrow ? 110 : 140}>
       <Row wrap>
-        <Column gap="xxs" style={isNarrow ? styles.fullWidth : styles.urgeText}>
-          <Text role="heading" variant="heading">
-            Having an urge?
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            Ride the wave with a guide
-          </Text>
+        <Column style={isNarrow ? styles.fullWidth : styles.urgeText}>
+          <TitledText isHeading title="Having an urge?" subtitle="Ride the wave with a guide" />
         </Column>
         <Button
           label="Start"
@@ -53,12 +49,7 @@ function SkillCard({ skill, onPress }: { skill: Skill; onPress: () => void }): R
           {duration}
         </Text>
       </Row>
-      <Column gap="xxs">
-        <Text variant="heading">{skill.title}</Text>
-        <Text variant="secondary" color="textMuted">
-          {skill.summary}
-        </Text>
-      </Column>
+      <TitledText title={skill.title} subtitle={skill.summary} />
     </PressableCard>
   );
 }

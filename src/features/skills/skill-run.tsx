@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Skill } from '../../content/skills';
+import { useServices } from '../../services/services-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
@@ -39,6 +40,7 @@ interface SkillRunProps {
 }
 
 export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
+  const { haptics } = useServices();
   const timer = useSkillTimer(skill);
   const isFocused = useIsFocused();
   const isNarrow = useIsNarrowLayout();
@@ -52,6 +54,10 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
   useEffect(() => {
     if (isFinished) handleFinish();
   }, [isFinished]);
+  // Many steps ask the user to look away from the screen.
+  useEffect(() => {
+    if (stepIndex > 0) haptics.playSelection();
+  }, [haptics, stepIndex]);
   useAnnouncement(`${stepLabel}. ${heading}. ${instruction}`);
   useBackButton(() => goToStep(stepIndex - 1), isFocused && stepIndex > 0);
 
@@ -88,7 +94,7 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
   // When the content scrolls, the instruction matters more than the circle.
-  textFirst: { flexDirection: 'column-reverse', gap: spacing.sm },
+  textFirst: { flexDirection: 'column-reverse', gap: spacing.lg },
   // Reserves the height of a typical step, so that the circle stays still when the step changes.
   stepText: { minHeight: typography.body.lineHeight * 6 },
 });
