@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppLockGate } from '../features/app-lock/app-lock-gate';
 import { LockScreen } from '../features/app-lock/lock-screen';
@@ -9,12 +9,13 @@ import { StackNavigator } from './stack-navigator';
 import { StandaloneNavigator } from './standalone-navigator';
 import { useAppLifecycle } from './use-app-lifecycle';
 
-function LockNavigator(): ReactElement {
+function LockNavigator({ isCrisisInitial }: { isCrisisInitial: boolean }): ReactElement {
   const store = useStore();
   const { deviceSettings } = useStoreState();
   return (
     <StandaloneNavigator
       regionCode={deviceSettings.regionCode}
+      isCrisisInitial={isCrisisInitial}
       onCrisisOpen={() => openLockCrisis(store)}
       onCrisisClose={() => closeLockCrisis(store)}
     >
@@ -24,10 +25,12 @@ function LockNavigator(): ReactElement {
 }
 
 export function MainApp(): ReactElement {
+  // A call from Crisis locks the app, and the numbers must still be there on return.
+  const [isCrisisOpen, setIsCrisisOpen] = useState(false);
   useAppLifecycle();
   return (
-    <AppLockGate lockScreen={<LockNavigator />}>
-      <NavigationRoot>
+    <AppLockGate lockScreen={<LockNavigator isCrisisInitial={isCrisisOpen} />}>
+      <NavigationRoot onRouteChange={(routeName) => setIsCrisisOpen(routeName === 'Crisis')}>
         <StackNavigator />
       </NavigationRoot>
     </AppLockGate>

@@ -2,6 +2,7 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type InitialState,
   type Theme,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
@@ -23,8 +24,18 @@ function useNavigationTheme(): Theme {
   };
 }
 
+interface NavigationRootProps {
+  initialState?: InitialState;
+  onRouteChange?: (routeName: string | undefined) => void;
+  children: ReactNode;
+}
+
 /** Provides what every screen needs. `children` is a stack navigator with a Crisis route. */
-export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
+export function NavigationRoot({
+  initialState,
+  onRouteChange,
+  children,
+}: NavigationRootProps): ReactElement {
   const { lifecycle } = useServices();
   const navigationRef = useNavigationContainerRef<StackParamList>();
 
@@ -36,6 +47,8 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={initialState}
+      onStateChange={(state) => onRouteChange?.(state?.routes.at(-1)?.name)}
       theme={useNavigationTheme()}
       onReady={() => lifecycle.hideSplashScreen()}
     >

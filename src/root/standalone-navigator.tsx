@@ -6,8 +6,11 @@ import { NavigationRoot } from './navigation-root';
 
 const Stack = createNativeStackNavigator<{ Standalone: undefined; Crisis: undefined }>();
 
+const CRISIS_STATE = { routes: [{ name: 'Standalone' }, { name: 'Crisis' }] };
+
 interface StandaloneNavigatorProps {
   regionCode?: string;
+  isCrisisInitial?: boolean;
   onCrisisOpen?: () => void;
   onCrisisClose?: () => void;
   children: ReactNode;
@@ -16,12 +19,13 @@ interface StandaloneNavigatorProps {
 /** Hosts the lock screen or an error screen. Its Crisis screen shows public numbers only. */
 export function StandaloneNavigator({
   regionCode,
+  isCrisisInitial,
   onCrisisOpen,
   onCrisisClose,
   children,
 }: StandaloneNavigatorProps): ReactElement {
   return (
-    <NavigationRoot>
+    <NavigationRoot initialState={isCrisisInitial ? CRISIS_STATE : undefined}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Standalone">{() => children}</Stack.Screen>
         <Stack.Screen
