@@ -62,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: cardShadow },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: cardShadow },
 }));

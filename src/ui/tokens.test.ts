@@ -12,6 +12,7 @@ const TEXT_PAIRS = [
     [foreground, background],
     ['text', background],
   ]),
+  ['text', 'surfaceRaised'],
   ['textMuted', 'primaryMuted'],
   ['onPrimary', 'primary'],
   ['onAccent', 'accent'],
