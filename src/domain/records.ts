@@ -123,6 +123,8 @@ export const deviceSettingsSchema = z.object({
   reminderFailure: z.enum(['permission_denied', 'scheduling_failed']).optional(),
   /** The value of `unreadableValueCount` when the user last dismissed its notice. */
   dismissedUnreadableValueCount: z.int().min(0).optional(),
+  /** Set when the stored settings failed to load, until the user dismisses that notice. */
+  wasReset: z.boolean().optional(),
 });
 
 export type Rating = z.infer<typeof ratingSchema>;

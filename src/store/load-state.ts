@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { deviceSettingsSchema, draftsSchema, type ByMonth, type Drafts } from '../domain/records';
+import {
+  deviceSettingsSchema,
+  draftsSchema,
+  type ByMonth,
+  type DeviceSettings,
+  type Drafts,
+} from '../domain/records';
 import {
   COLLECTION_NAMES,
   COLLECTION_SCHEMAS,
@@ -69,7 +75,14 @@ function readDrafts(store: Store): Drafts | undefined {
   return generation === store.generation ? drafts : undefined;
 }
 
-/** Fills the state from storage without writing. An absent or unreadable value stays empty. */
+/** Fails closed: an unreadable value may have had the app lock enabled. */
+function readDeviceSettings(store: Store): DeviceSettings {
+  const settings = readValue(store, DEVICE_SETTINGS_KEY, deviceSettingsSchema.parse);
+  const isUnreadable = store.unreadableKeys.has(DEVICE_SETTINGS_KEY);
+  return isUnreadable ? { isAppLockEnabled: true, wasReset: true } : (settings ?? {});
+}
+
+/** Fills the state from storage without writing. An absent or unreadable collection stays empty. */
 export function loadState(store: Store, schemaVersion: number): void {
   const emptyRecords = createEmptyRecords();
   for (const name of COLLECTION_NAMES) {
@@ -78,6 +91,6 @@ export function loadState(store: Store, schemaVersion: number): void {
   }
   updateState(store.state, {
     drafts: readDrafts(store) ?? { moodsByDate: {} },
-    deviceSettings: readValue(store, DEVICE_SETTINGS_KEY, deviceSettingsSchema.parse) ?? {},
+    deviceSettings: readDeviceSettings(store),
   });
 }

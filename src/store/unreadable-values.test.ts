@@ -12,7 +12,7 @@ import { createStore } from './create-store';
 import { StorageWriteError } from './errors';
 import { replaceAllRecords } from './replace-records';
 import { readUnreadableValues } from './unreadable-values';
-import { writeCollection, writeMonth } from './write-records';
+import { writeCollection, writeDeviceSettings, writeMonth } from './write-records';
 
 const MONTH_KEY = '1/moodEntries/2027-01';
 const TRUNCATED_JSON = storageDump[MONTH_KEY].slice(0, 40);
@@ -112,6 +112,34 @@ test.each(['1/profile', '1/safetyPlan', 'drafts', 'deviceSettings'])(
     expect(store.storage.getString(`unreadable/${key}/${LAUNCH_TIMESTAMP}`)).toBe('[1]');
   },
 );
+
+describe('damaged device settings', () => {
+  const createServices = () => createPopulatedServices({ deviceSettings: '{"isAppLockEna' });
+  const loadIsAppLockEnabled = (services) =>
+    createStore(services).state.deviceSettings.isAppLockEnabled;
+
+  test('enable the app lock', () => {
+    expect(loadIsAppLockEnabled(createServices())).toBe(true);
+  });
+
+  test.each([
+    ['no write', () => false],
+    ['the quarantine copy', (key) => key.startsWith('unreadable/')],
+    ['the overwrite', (key) => key === 'deviceSettings'],
+  ])('keep the app lock enabled at the next launch when %s fails', (_description, shouldFail) => {
+    const services = createServices();
+    services.storage.failWrites(shouldFail);
+    createStore(services);
+    services.storage.restoreWrites();
+    expect(loadIsAppLockEnabled(services)).toBe(true);
+  });
+
+  test('do not enable the app lock again after the user disables it', () => {
+    const services = createServices();
+    writeDeviceSettings(createStore(services), { isAppLockEnabled: false });
+    expect(loadIsAppLockEnabled(services)).toBe(false);
+  });
+});
 
 describe.each(['{"schemaVer', '', '{"schemaVersion":1}', '{"schemaVersion":1,"generation":9}'])(
   'the damaged metadata "%s"',

@@ -1,4 +1,4 @@
-import { METADATA_KEY, UNREADABLE_KEY_PREFIX } from './storage-keys';
+import { DEVICE_SETTINGS_KEY, METADATA_KEY, UNREADABLE_KEY_PREFIX } from './storage-keys';
 import type { Store } from './store';
 
 /** Returns the key of an identical earlier copy if there is one, so that a retry adds none. */
@@ -10,13 +10,20 @@ function getQuarantineKey({ storage, services }: Store, key: string, rawValue: s
   return existingKey ?? `${prefix}${services.clock.getTimestamp()}`;
 }
 
+function discardOriginalValue({ storage, state }: Store, key: string): void {
+  // `metadata` is only ever overwritten: storage without it is reported as undecryptable.
+  if (key === METADATA_KEY) return;
+  // Without this key, the next launch would load the app lock as disabled.
+  if (key === DEVICE_SETTINGS_KEY) storage.set(key, JSON.stringify(state.deviceSettings));
+  else storage.remove(key);
+}
+
 /** Moves the value of `key` under `unreadable/` if it failed to load. Throws if that fails. */
 export function quarantineValue(store: Store, key: string): void {
   if (!store.unreadableKeys.has(key)) return;
   const rawValue = store.storage.getString(key) ?? '';
   store.storage.set(getQuarantineKey(store, key, rawValue), rawValue);
-  // `metadata` is only ever overwritten: storage without it is reported as undecryptable.
-  if (key !== METADATA_KEY) store.storage.remove(key);
+  discardOriginalValue(store, key);
   store.unreadableKeys.delete(key);
 }
 

@@ -10,5 +10,8 @@ export function setAppLockEnabled(store: Store, isAppLockEnabled: boolean): void
 }
 
 export function dismissUnreadableValues(store: Store): void {
-  writeDeviceSettings(store, { dismissedUnreadableValueCount: store.state.unreadableValueCount });
+  writeDeviceSettings(store, {
+    dismissedUnreadableValueCount: store.state.unreadableValueCount,
+    wasReset: undefined,
+  });
 }
