@@ -27,3 +27,11 @@ defineScene('crisis-dialler-failed', {
   },
   expectedText: 'you can use any phone',
 });
+
+defineScene('crisis-withdrawal-first', {
+  async navigate(page) {
+    await openCrisis(page);
+    await pressButton(page, 'Signs of dangerous withdrawal');
+  },
+  expectedText: 'Signs of dangerous withdrawal',
+});

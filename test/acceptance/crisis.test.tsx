@@ -10,6 +10,8 @@ import {
   testOnAndroid,
 } from '../user-actions';
 
+const ACTION_PREFIX = /^(Call|Text( \w+ to)?) /;
+
 async function openCrisis(options?) {
   const services = await renderApp(options);
   await pressButton('Get help');
@@ -35,12 +37,9 @@ test.each(['Today', 'Sessions', 'Tools', 'Progress'])(
 test.each(crisisRegions)('shows every number of region $code', async ({ code, contacts }) => {
   await openCrisis({ regionCode: code });
   const buttons = screen.getAllByRole('button', { name: /^(Call|Text) .+, / });
-  expect(buttons).toHaveLength(contacts.length);
-  for (const { number, label } of contacts) {
-    expect(
-      buttons.some((button) => button.props.accessibilityLabel.endsWith(`${number}, ${label}`)),
-    ).toBe(true);
-  }
+  const labels = buttons.map(({ props }) => props.accessibilityLabel.replace(ACTION_PREFIX, ''));
+  const expectedLabels = contacts.map(({ number, label }) => `${number}, ${label}`);
+  expect(labels.sort()).toEqual(expectedLabels.sort());
 });
 
 test('shows only the fallback number for an unlisted region', async () => {
@@ -96,6 +95,33 @@ test('shows the numbers of the chosen region when the choice cannot be saved', a
   services.storage.failWrites();
   await chooseRegion('Australia');
   expect(screen.getByRole('button', { name: /^Call 000/ })).toBeOnTheScreen();
+});
+
+describe('shortcuts', () => {
+  const getFirstSectionTitle = () =>
+    screen.getAllByRole('heading', { name: /^(Signs of|Samaritans)/ })[0].props.children;
+
+  test.each(['Signs of an overdose', 'Signs of dangerous withdrawal'])(
+    'moves "%s" above the helplines',
+    async (name) => {
+      await openCrisis();
+      await pressButton(name);
+      expect(getFirstSectionTitle()).toBe(name);
+    },
+  );
+
+  test('puts the helplines first again on a second press', async () => {
+    await openCrisis();
+    await pressButton('Signs of an overdose');
+    await pressButton('Signs of an overdose');
+    expect(getFirstSectionTitle()).toBe('Samaritans');
+  });
+
+  test('opens the urge skill', async () => {
+    await openCrisis();
+    await pressButton('Help with an urge');
+    expect(screen.getByRole('button', { name: 'Next step' })).toBeOnTheScreen();
+  });
 });
 
 test('returns to the numbers from the help button of the region sheet', async () => {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { CrisisContact } from '../../content/crisis-regions';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { ContactButton } from './contact-button';
 
 function describePurpose({ kind, method }: CrisisContact): string {
@@ -27,14 +27,7 @@ export function HelplineCard({ contact }: { contact: CrisisContact }): ReactElem
   const details = [describePurpose(contact), contact.hours, contact.area].filter(Boolean);
   return (
     <Card>
-      <Column gap="xxs">
-        <Text role="heading" variant="heading">
-          {contact.label}
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {details.join(' · ')}
-        </Text>
-      </Column>
+      <TitledText isHeading title={contact.label} subtitle={details.join(' · ')} />
       <ContactButton contact={contact} />
     </Card>
   );

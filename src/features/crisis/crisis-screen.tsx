@@ -26,11 +26,16 @@ export function CrisisScreen({ navigation, route }: StackScreenProps<'Crisis'>):
     [navigation, store],
   );
 
+  function openUrgeSkill(): void {
+    navigation.push('Skill', { skillId: URGE_SKILL_ID });
+  }
+
   return (
     <CrisisView
       initialRegionCode={deviceSettings.regionCode}
       onRegionChange={saveRegion}
-      leadingSection={route.params?.section}
+      initialSection={route.params?.section}
+      onOpenUrgeSkill={openUrgeSkill}
       safetyPlan={<SafetyPlanSummary />}
       links={
         <>
@@ -38,7 +43,7 @@ export function CrisisScreen({ navigation, route }: StackScreenProps<'Crisis'>):
             icon={Waves}
             title="Having an urge?"
             subtitle="Ride the wave with a guide"
-            onPress={() => navigation.push('Skill', { skillId: URGE_SKILL_ID })}
+            onPress={openUrgeSkill}
           />
           {profile && <LapseLink />}
         </>

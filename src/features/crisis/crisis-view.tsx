@@ -10,17 +10,18 @@ import { Text } from '../../ui/text';
 import type { CrisisSection } from '../shared/routes';
 import { EmergencyCard, HelplineCard } from './contact-cards';
 import { groupContacts } from './contact-groups';
+import { CrisisShortcuts, GUIDE_SECTIONS } from './crisis-shortcuts';
 import { EmergencyGuideCard } from './emergency-guide-card';
 import { RegionButton } from './region-button';
 import { RegionSheet } from './region-sheet';
 import { useCrisisRegion } from './use-crisis-region';
 
-const GUIDE_SECTIONS: CrisisSection[] = ['overdose', 'withdrawal'];
-
 interface CrisisViewProps {
   initialRegionCode?: string;
   onRegionChange?: (regionCode: string) => void;
-  leadingSection?: CrisisSection;
+  /** The guide that starts above the helplines. */
+  initialSection?: CrisisSection;
+  onOpenUrgeSkill?: () => void;
   safetyPlan?: ReactNode;
   links?: ReactNode;
 }
@@ -35,11 +36,13 @@ function renderHelplines(contacts: CrisisContact[]): ReactElement[] {
 export function CrisisView({
   initialRegionCode,
   onRegionChange,
-  leadingSection,
+  initialSection,
+  onOpenUrgeSkill,
   safetyPlan,
   links,
 }: CrisisViewProps): ReactElement {
   const [regionCode, setRegionCode] = useState(initialRegionCode);
+  const [leadingSection, setLeadingSection] = useState(initialSection);
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
   const region = useCrisisRegion(regionCode);
   const { emergency, regionWide, byNation } = groupContacts(region);
@@ -52,7 +55,7 @@ export function CrisisView({
 
   return (
     <Screen
-      scrollKey={`${region.code} ${leadingSection}`}
+      scrollKey={region.code}
       actions={<RegionButton regionName={region.name} onPress={() => setIsChoosingRegion(true)} />}
     >
       <Text role="heading" variant="display">
@@ -61,6 +64,11 @@ export function CrisisView({
       {emergency.map((contact) => (
         <EmergencyCard key={contact.number} contact={contact} />
       ))}
+      <CrisisShortcuts
+        expandedSection={leadingSection}
+        onExpandedSectionChange={setLeadingSection}
+        onOpenUrgeSkill={onOpenUrgeSkill}
+      />
       {leadingSection && <EmergencyGuideCard guide={safetyFacts[leadingSection]} />}
       {safetyPlan}
       {renderHelplines(regionWide)}
