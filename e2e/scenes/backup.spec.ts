@@ -75,3 +75,9 @@ defineScene('backup-unreadable-data', {
   },
   expectedText: 'Some saved data couldn’t be read',
 });
+
+defineScene('backup-unreadable-settings', {
+  query: 'authentication=success',
+  seed: (_store, { storage }) => void storage.values.set('deviceSettings', '{'),
+  expectedText: 'We turned the app lock on',
+});

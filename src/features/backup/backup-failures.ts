@@ -1,9 +1,28 @@
 import { MAX_BACKUP_BYTES } from '../../store/actions/backup';
-import type { BackupFailure } from '../../store/backup-error';
+import type { BackupError, BackupFailure } from '../../store/backup-error';
+import type { CollectionName } from '../../store/collections';
 
 const MAX_BACKUP_MEGABYTES = MAX_BACKUP_BYTES / 1024 / 1024;
 
-export const BACKUP_FAILURES: Record<BackupFailure, { title: string; message: string }> = {
+interface Explanation {
+  title: string;
+  message: string;
+}
+
+const COLLECTION_LABELS: Record<CollectionName, string> = {
+  profile: 'your details',
+  sessionProgress: 'your sessions',
+  practiceLogs: 'your practice history',
+  assessmentResults: 'your scores',
+  moodEntries: 'your mood check-ins',
+  challenges: 'your challenges',
+  goals: 'your goals',
+  milestones: 'your badges',
+  personalValues: 'your values',
+  safetyPlan: 'your plan',
+};
+
+const EXPLANATIONS: Record<BackupFailure, Explanation> = {
   too_large: {
     title: 'That file is too big',
     message: `The app can’t open a file over ${MAX_BACKUP_MEGABYTES} MB. Look for one whose name starts with “wellbeing”.`,
@@ -26,6 +45,13 @@ export const BACKUP_FAILURES: Record<BackupFailure, { title: string; message: st
   },
   invalid_record: {
     title: 'Part of that file is damaged',
-    message: 'One of its entries can’t be read. Try another copy, or export a new one.',
+    message: 'Try another copy, or export a new one.',
   },
 };
+
+export function explainBackupError({ reason, location }: BackupError): Explanation {
+  const { title, message } = EXPLANATIONS[reason];
+  if (!location) return { title, message };
+  const cause = `Something in ${COLLECTION_LABELS[location.collection]} can’t be read.`;
+  return { title, message: `${cause} ${message}` };
+}

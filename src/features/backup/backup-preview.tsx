@@ -20,6 +20,8 @@ import { formatRecordCounts } from './record-counts';
 import { RecordSummaryCard } from './record-summary-card';
 
 const TITLE = 'Is this the right file?';
+const SUCCESS_MESSAGE = 'Your data is restored.';
+const REMINDER_OFF_MESSAGE = `${SUCCESS_MESSAGE} Turn your reminder back on in Settings.`;
 const FAILURE_MESSAGE = 'That didn’t restore. Nothing has changed.';
 
 interface BackupPreviewProps {
@@ -48,7 +50,8 @@ export function BackupPreview({ backup, onCancel }: BackupPreviewProps): ReactEl
     await importBackup(store, backup);
     haptics.playSuccess();
     if (navigation.isFocused()) navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-    showToast({ message: 'Your data is restored.' });
+    const { reminderFailure } = store.state.deviceSettings;
+    showToast({ message: reminderFailure ? REMINDER_OFF_MESSAGE : SUCCESS_MESSAGE });
   });
   const restoreBackup = useSaveHandler(replaceRecords, FAILURE_MESSAGE);
 

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { pickBackup, type Backup } from '../../store/actions/backup';
-import { BackupError, type BackupFailure } from '../../store/backup-error';
+import { BackupError } from '../../store/backup-error';
 import { useStore } from '../../store/store-context';
 import { BulletList } from '../../ui/bullet-list';
 import { Button } from '../../ui/button';
@@ -18,7 +18,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
 import { useLockExemption } from '../app-lock/app-lock-context';
 import { useExclusiveTask } from '../shared/use-exclusive-task';
-import { BACKUP_FAILURES } from './backup-failures';
+import { explainBackupError } from './backup-failures';
 import { BackupPreview } from './backup-preview';
 
 const INSTRUCTIONS = [
@@ -33,15 +33,15 @@ export function ImportBackupScreen(): ReactElement {
   const runExemptTask = useLockExemption();
   const { showBoundary } = useErrorBoundary();
   const [backup, setBackup] = useState<Backup>();
-  const [failure, setFailure] = useState<BackupFailure>();
-  const explanation = failure && BACKUP_FAILURES[failure];
+  const [failure, setFailure] = useState<BackupError>();
+  const explanation = failure && explainBackupError(failure);
 
   const [chooseFile, isChoosing] = useExclusiveTask(async () => {
     setFailure(undefined);
     try {
       setBackup(await runExemptTask(() => pickBackup(store)));
     } catch (error) {
-      if (error instanceof BackupError) setFailure(error.reason);
+      if (error instanceof BackupError) setFailure(error);
       else showBoundary(error);
     }
   });

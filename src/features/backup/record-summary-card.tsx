@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import type { RecordSummary } from '../../store/backup-summary';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import type { Tint } from '../../ui/tokens';
 import { formatRecordCounts } from './record-counts';
 
@@ -30,14 +30,7 @@ export function RecordSummaryCard({
     <Card>
       <Row>
         <IconTile icon={icon} tint={tint} />
-        <Column fill gap="xxs">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {subtitle}
-          </Text>
-        </Column>
+        <TitledText fill isHeading title={title} subtitle={subtitle} />
       </Row>
       <Row wrap gap="sm">
         {[profileLabel, ...formatRecordCounts(summary)].map((label) => (
