@@ -37,3 +37,8 @@ defineStepScene('week', 6, 'Which week is your group on?', async (page) => {
 });
 
 defineStepScene('reminder', 7, 'Time for your daily check-in');
+
+defineScene('onboarding-unreadable-profile', {
+  seed: (_store, { storage }) => void storage.values.set('1/profile', '{'),
+  expectedText: 'Some saved data couldn’t be read',
+});

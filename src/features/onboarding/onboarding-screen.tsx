@@ -20,7 +20,6 @@ import { StepContent } from './step-content';
 import { StepIndicator } from './step-indicator';
 import { getStepIds, INTRO_STEP_IDS, STEPS, type StepId } from './steps';
 import { SwipeArea } from './swipe-area';
-import { useIsSettled } from './use-is-settled';
 import { useOnboardingCompletion } from './use-onboarding-completion';
 
 export function OnboardingScreen(): ReactElement {
@@ -32,8 +31,6 @@ export function OnboardingScreen(): ReactElement {
   const stepIds = getStepIds(useWatch({ control, name: 'mode' }));
   const stepIndex = stepIds.indexOf(stepId);
   const { illustration, title, message, panelHeight, fieldName } = STEPS[stepId];
-  // The second press of a double tap would skip a step, such as the withdrawal warning.
-  const canPressFooter = useIsSettled(stepId);
 
   function openStep(index: number): void {
     Keyboard.dismiss();
@@ -83,7 +80,7 @@ export function OnboardingScreen(): ReactElement {
         exit={stepIndex === 0 ? 'none' : 'back'}
         onExit={openPreviousStep}
         footer={
-          <Column gap="lg" style={!canPressFooter && styles.inert}>
+          <Column gap="lg">
             <StepIndicator stepIndex={stepIndex} stepCount={stepIds.length} />
             {buttons}
           </Column>
@@ -109,4 +106,4 @@ export function OnboardingScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ step: { gap: spacing.lg }, inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ step: { gap: spacing.lg } });

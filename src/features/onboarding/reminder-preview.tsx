@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { REMINDER_TEXT } from '../../store/actions/reminder';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Row } from '../../ui/layout';
+import { TitledText } from '../../ui/titled-text';
 
 /** The notification as the phone's lock screen will word it. */
 export function ReminderPreview(): ReactElement {
@@ -13,12 +13,12 @@ export function ReminderPreview(): ReactElement {
     <Card>
       <Row>
         <IconTile icon={Bell} tint="accent" />
-        <Column fill gap="xxs">
-          <Text variant="label">{REMINDER_TEXT.title}</Text>
-          <Text variant="secondary" color="textMuted">
-            {REMINDER_TEXT.body}
-          </Text>
-        </Column>
+        <TitledText
+          fill
+          titleVariant="label"
+          title={REMINDER_TEXT.title}
+          subtitle={REMINDER_TEXT.body}
+        />
       </Row>
     </Card>
   );

@@ -17,6 +17,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { size } from '../../ui/tokens';
+import { UnreadableDataNotice } from '../backup/unreadable-data-notice';
 import { FactList } from '../settings/fact-list';
 import {
   ModeField,
@@ -94,7 +95,13 @@ export function StepContent({
 }: StepContentProps): ReactElement {
   switch (stepId) {
     case 'welcome':
-      return <WelcomeContent />;
+      // An unreadable profile restarts onboarding, which would suggest that all data was lost.
+      return (
+        <>
+          <UnreadableDataNotice />
+          <WelcomeContent />
+        </>
+      );
     case 'tools':
       return <Footnote icon={WifiOff} text="It all works with no signal or data." />;
     case 'privacy':

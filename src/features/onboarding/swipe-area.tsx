@@ -24,7 +24,11 @@ export function SwipeArea({
     .activeOffsetX([-HORIZONTAL_THRESHOLD, HORIZONTAL_THRESHOLD])
     .failOffsetY([-VERTICAL_TOLERANCE, VERTICAL_TOLERANCE])
     .runOnJS(true)
-    .onEnd(({ translationX }) => (translationX < 0 ? onSwipeLeft() : onSwipeRight()));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted) return;
+      if (translationX < 0) onSwipeLeft();
+      else onSwipeRight();
+    });
   return (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.area}>
