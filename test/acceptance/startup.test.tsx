@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/create-fake-services';
 import { launchApp, renderApp } from '../render-app';
 import { seedStore } from '../seed-store';
-import { pressButton } from '../user-actions';
+import { pressButton, pressButtonTwice } from '../user-actions';
 
 async function createServicesWithProfile() {
   const services = createFakeServices();
@@ -62,13 +62,37 @@ describe('when storage cannot be opened', () => {
     await pressButton('Delete and start again');
     expect([...services.storage.values.keys()]).toEqual(['metadata']);
   });
+
+  test('erases once on a double tap', async () => {
+    const services = await launchWithOpenFailure('undecryptable');
+    await pressButton('Start again');
+    await pressButtonTwice('Delete and start again');
+    expect(services.storage.eraseCount).toBe(1);
+  });
+
+  test('reports a failed erase', async () => {
+    const services = await launchWithOpenFailure('undecryptable');
+    services.storage.eraseError = new Error('simulated erase failure');
+    await pressButton('Start again');
+    await pressButton('Delete and start again');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^That didn’t work/);
+  });
 });
 
-test('asks for an update when the data has a newer schema version', async () => {
-  const services = await createServicesWithProfile();
-  services.storage.values.set('metadata', JSON.stringify({ schemaVersion: 99, generation: 1 }));
-  await launchApp(services);
-  expect(screen.getByRole('heading', { name: 'Please update the app' })).toBeOnTheScreen();
+describe('when the data has a newer schema version', () => {
+  beforeEach(async () => {
+    const services = await createServicesWithProfile();
+    services.storage.values.set('metadata', JSON.stringify({ schemaVersion: 99, generation: 1 }));
+    await launchApp(services);
+  });
+
+  test('asks for an update', () => {
+    expect(screen.getByRole('heading', { name: 'Please update the app' })).toBeOnTheScreen();
+  });
+
+  test('does not offer to erase the data', () => {
+    expect(screen.queryByRole('button', { name: 'Start again' })).not.toBeOnTheScreen();
+  });
 });
 
 describe('after a render error', () => {

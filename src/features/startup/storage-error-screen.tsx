@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen/screen';
 import { ConfirmSheet } from '../../ui/sheet/confirm-sheet';
 import { useToast } from '../../ui/toast/toast-provider';
+import { useExclusiveTask } from '../shared/use-exclusive-task';
 
 export type StartupFailure = StorageOpenFailure | 'newer_version';
 
@@ -42,12 +43,12 @@ export function StorageErrorScreen({ failure, onRetry }: StorageErrorScreenProps
     if (!onRetry()) showToast({ message: 'It still won’t open.', isError: true });
   }
 
-  function startAgain(): void {
+  const [startAgain] = useExclusiveTask(() => {
     setIsConfirming(false);
-    eraseDeviceData(services).then(retry, () =>
+    return eraseDeviceData(services).then(retry, () =>
       showToast({ message: 'That didn’t work. Restart your phone and try again.', isError: true }),
     );
-  }
+  });
 
   return (
     <Screen
@@ -55,7 +56,10 @@ export function StorageErrorScreen({ failure, onRetry }: StorageErrorScreenProps
       footer={
         <>
           <Button label="Retry" onPress={retry} />
-          <TextButton label="Start again" color="danger" onPress={() => setIsConfirming(true)} />
+          {/* Data of a newer version is intact, so deleting it is never the remedy. */}
+          {failure !== 'newer_version' && (
+            <TextButton label="Start again" color="danger" onPress={() => setIsConfirming(true)} />
+          )}
         </>
       }
     >
