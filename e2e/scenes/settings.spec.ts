@@ -37,6 +37,13 @@ defineScene('settings-permissions-missing', {
   expectedText: 'Notifications are off for this app',
 });
 
+defineScene('settings-reminder-picker', {
+  profile,
+  seed: (store) => setReminder(store, '20:30'),
+  navigate: (page) => openSettings(page, /^Reminder time,/),
+  expectedText: 'Use this time',
+});
+
 defineScene('settings-name-too-long', {
   profile,
   async navigate(page) {

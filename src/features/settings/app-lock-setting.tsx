@@ -7,6 +7,7 @@ import { useStore, useStoreState } from '../../store/store-context';
 import { SwitchRow } from '../../ui/list';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useAuthentication } from '../app-lock/use-authentication';
+import { useAppStatus } from '../shared/use-app-status';
 import { useExclusiveTask } from '../shared/use-exclusive-task';
 import { useSaveHandler } from '../shared/use-save-handler';
 import { SettingNotice } from './setting-notice';
@@ -23,6 +24,13 @@ export function AppLockSetting(): ReactElement {
   useEffect(() => {
     if (isAppLockEnabled) authentication.isAvailable().then(setHasScreenLock, () => undefined);
   }, [authentication, isAppLockEnabled]);
+
+  // The notice sends the user to the phone's settings to add one.
+  useAppStatus((status) => {
+    if (status === 'active' && !hasScreenLock) {
+      authentication.isAvailable().then(setHasScreenLock, () => undefined);
+    }
+  });
 
   const [changeSetting] = useExclusiveTask(async (isEnabled: boolean) => {
     const result = await authenticate(isEnabled ? 'Turn on the lock' : 'Turn off the lock');

@@ -53,8 +53,9 @@ async function replaceTrigger(
   await cancelTrigger(store);
   try {
     if (!(await checkPermission())) return 'permission_denied';
-    if (!store.isDisabled)
+    if (!store.isDisabled) {
       await store.services.notifications.scheduleDaily(createNotification(time));
+    }
     return undefined;
   } catch {
     return 'scheduling_failed';
@@ -73,8 +74,9 @@ async function reconcileTrigger(store: Store): Promise<void> {
   );
   const reminderEnabled = !failure;
   ignoreWriteError(() => {
-    if (profile.reminderEnabled !== reminderEnabled)
+    if (profile.reminderEnabled !== reminderEnabled) {
       writeProfileReminder(store, { reminderEnabled });
+    }
     writeReminderFailure(store, failure);
   });
   if (!store.state.profile?.reminderEnabled) await cancelTrigger(store);
