@@ -80,6 +80,11 @@ defineScene('challenge-focus-all-done', {
   expectedText: 'All done for today',
 });
 
+defineScene('challenge-focus-all-achieved', {
+  seed: createChallengeSeed({ ...walk, targetDays: 2 }),
+  expectedText: 'achieved everything',
+});
+
 defineScene('challenge-form-ideas', {
   async navigate(page) {
     await openNewForm(page);
@@ -115,4 +120,14 @@ defineScene('challenge-form-edit', {
     await pressButton(page, /^Edit Telephone/);
   },
   expectedText: 'Delete challenge',
+});
+
+defineScene('challenge-delete', {
+  seed: createChallengeSeed(walk),
+  async navigate(page) {
+    await openChallenges(page);
+    await pressButton(page, /^Edit Walk/);
+    await pressButton(page, 'Delete challenge');
+  },
+  expectedText: 'Delete this challenge?',
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { savePersonalValues } from '../../src/store/actions/personal-values';
 import { advanceClock, advanceTimers, readStoredState, renderApp } from '../render-app';
@@ -119,7 +119,9 @@ describe('a new challenge', () => {
 describe('the value link', () => {
   test('is led by the personal values', async () => {
     await openNewForm({ seed: (store) => savePersonalValues(store, ['My music', 'Nature']) });
-    const labels = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+    const labels = within(screen.getByLabelText('What is it for?'))
+      .getAllByRole('radio')
+      .map(({ props }) => props.accessibilityLabel);
     expect(labels.slice(0, 3)).toEqual(['My music', 'Nature', 'Health']);
   });
 

@@ -77,10 +77,14 @@ describe('the carry-over offer', () => {
   const readActiveChallenges = (services) =>
     getActiveChallenges(readStoredState(services).challenges, '2027-01-14');
 
+  test('is absent until Sunday ends', async () => {
+    await renderApp({ now: '2027-01-10T23:59', seed: createChallengeSeed(...unfinished) });
+    expect(queryOffer()).not.toBeOnTheScreen();
+  });
+
   test('appears when Sunday ends while Today is open', async () => {
     const seed = createChallengeSeed(...unfinished);
     const services = await renderApp({ now: '2027-01-10T23:59', seed });
-    expect(queryOffer()).not.toBeOnTheScreen();
     await advanceTimers(services, 120);
     expect(queryOffer()).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 
 import { getCarryOverOffer } from '../../domain/challenge-rollover';
 import { countFreeChallengeSlots } from '../../domain/challenges';
+import { toggleItem } from '../../domain/collections';
 import type { Challenge } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import { useServices } from '../../services/services-context';
@@ -9,10 +10,9 @@ import { acceptCarryOver, declineCarryOver } from '../../store/actions/challenge
 import { useStore, useStoreState } from '../../store/store-context';
 import { Button, ButtonRow } from '../../ui/button';
 import { PictureCard } from '../../ui/card';
-import { Column } from '../../ui/layout';
 import { Divider } from '../../ui/list';
 import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useSaveHandler } from '../shared/use-save-handler';
 import { ChallengeCheckbox } from './challenge-checkbox';
@@ -45,11 +45,7 @@ function CarryOverCard({ offeredChallenges }: { offeredChallenges: Challenge[] }
 
   function toggleChallenge(challengeId: string): void {
     haptics.playSelection();
-    setPreferredIds(
-      selectedIds.includes(challengeId)
-        ? selectedIds.filter((id) => id !== challengeId)
-        : [...selectedIds, challengeId],
-    );
+    setPreferredIds(toggleItem(selectedIds, challengeId));
   }
 
   const acceptOffer = useSaveHandler(() => {
@@ -60,15 +56,13 @@ function CarryOverCard({ offeredChallenges }: { offeredChallenges: Challenge[] }
   const declineOffer = useSaveHandler(() => declineCarryOver(store));
 
   return (
-    <PictureCard illustration="harbour" pictureHeight={136}>
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          A fresh week
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          Some things take more than one go. Tick what you’d like to try again.
-        </Text>
-      </Column>
+    <PictureCard illustration="harbour" pictureHeight={120}>
+      <TitledText
+        isHeading
+        titleVariant="title"
+        title="A fresh week"
+        subtitle="Some things take more than one go. Tick what you’d like to try again."
+      />
       {offeredChallenges.map((challenge) => {
         const isSelected = selectedIds.includes(challenge.id);
         return (

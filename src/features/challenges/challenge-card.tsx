@@ -9,12 +9,13 @@ import type { Challenge } from '../../domain/records';
 import { useStoreState } from '../../store/store-context';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TickCircle } from '../../ui/tick-circle';
+import { TitledText } from '../../ui/titled-text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { ChallengeSummary } from './challenge-summary';
+import { ChallengeStatus } from './challenge-status';
 import { useSetDayDone } from './use-set-day-done';
 
 /** Seven circles of this size fit a card in a 320-point window. */
@@ -26,22 +27,17 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactEle
   const setDayDone = useSetDayDone(challenge);
   return (
     <Card gap="sm">
-      <Column gap="none">
-        <Row gap="none" align="flex-start">
-          <Text role="heading" variant="heading" style={styles.title}>
-            {challenge.title}
-          </Text>
-          <View style={styles.editButton}>
-            <IconButton
-              icon={Pencil}
-              label={`Edit ${challenge.title}`}
-              color="textMuted"
-              onPress={() => navigation.navigate('ChallengeForm', { challengeId: challenge.id })}
-            />
-          </View>
-        </Row>
-        <ChallengeSummary challenge={challenge} />
-      </Column>
+      <Row gap="none" align="flex-start">
+        <TitledText isHeading fill title={challenge.title} subtitle={challenge.valueLink} />
+        <View style={styles.editButton}>
+          <IconButton
+            icon={Pencil}
+            label={`Edit ${challenge.title}`}
+            color="textMuted"
+            onPress={() => navigation.navigate('ChallengeForm', { challengeId: challenge.id })}
+          />
+        </View>
+      </Row>
       <Row gap="none" style={styles.days}>
         {getChallengeDays(challenge, currentDate).map((day) => (
           <DayCheckbox
@@ -53,6 +49,8 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactEle
           />
         ))}
       </Row>
+      {/* Last, because a tick can wrap it onto another line, which must not move the checkboxes. */}
+      <ChallengeStatus challenge={challenge} />
     </Card>
   );
 }
@@ -89,9 +87,8 @@ function DayCheckbox({ day, challengeTitle, isToday, onPress }: DayCheckboxProps
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingBottom: spacing.xxs },
   // The touch target extends into the card's padding.
-  editButton: { marginTop: -spacing.md, marginBottom: -spacing.xs, marginRight: -spacing.sm },
+  editButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
   days: { marginHorizontal: -(spacing.xs + spacing.xxs) },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -81,8 +81,8 @@ export function ChallengeFormScreen({ route }: StackScreenProps<'ChallengeForm'>
           <ChallengeIdeasButton onSelect={(idea) => reset(idea, { keepDefaultValues: true })} />
         )}
       </Column>
-      <ValueLinkField control={control} />
       <TargetDaysField control={control} isNewChallenge={!original} />
+      <ValueLinkField control={control} />
       {original && (
         <DeleteChallengeButton challengeId={challengeId} onDeleted={closeWithoutAsking} />
       )}

@@ -9,7 +9,7 @@ import { PictureCard } from '../../ui/card';
 import { useContentStyle } from '../../ui/screen/content-style';
 import { ScreenFrame } from '../../ui/screen/screen-frame';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { PastWeek } from './past-week';
 
 export function PastChallengesScreen(): ReactElement {
@@ -32,22 +32,19 @@ export function PastChallengesScreen(): ReactElement {
   );
 }
 
-/** Omits a total of zero, which would read as a reproach. */
+/** Replaces a total of zero with encouraging text. */
 function TotalsCard({ challenges }: { challenges: Challenge[] }): ReactElement {
   const achievedCount = countAchievedChallenges(challenges);
   const doneDayCount = countDoneDays(challenges);
+  const title =
+    achievedCount > 0 ? `${formatCount(achievedCount, 'challenge')} achieved` : 'You made a start';
+  const subtitle =
+    doneDayCount > 0
+      ? `You’ve taken ${formatCount(doneDayCount, 'small step')} towards what matters to you.`
+      : 'Choosing what to try is a step too.';
   return (
-    <PictureCard illustration="summit" pictureHeight={136} gap="xs">
-      <Text role="heading" variant="title">
-        {achievedCount > 0
-          ? `${formatCount(achievedCount, 'challenge')} achieved`
-          : 'You made a start'}
-      </Text>
-      <Text variant="secondary" color="textMuted">
-        {doneDayCount > 0
-          ? `You’ve taken ${formatCount(doneDayCount, 'small step')} towards what matters to you.`
-          : 'Choosing what to try is a step too.'}
-      </Text>
+    <PictureCard illustration="summit" pictureHeight={136}>
+      <TitledText isHeading titleVariant="title" title={title} subtitle={subtitle} />
     </PictureCard>
   );
 }

@@ -10,8 +10,9 @@ import { Divider } from '../../ui/list';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
+import { TitledText } from '../../ui/titled-text';
 import { maxFontScale, radius, spacing } from '../../ui/tokens';
-import { ChallengeSummary } from './challenge-summary';
+import { ChallengeStatus } from './challenge-status';
 
 interface PastWeekProps {
   week: ChallengeWeek;
@@ -22,14 +23,14 @@ export function PastWeek({ week, currentDate }: PastWeekProps): ReactElement {
   return (
     <Column>
       <SectionHeader title={formatWeekRange(week.weekStart, currentDate)} />
-      <Card gap="lg">
+      <Card>
         {week.challenges.map((challenge, index) => (
           <Fragment key={challenge.id}>
             {index > 0 && <Divider />}
-            <Column gap="xxs">
-              <Text variant="heading">{challenge.title}</Text>
-              <ChallengeSummary challenge={challenge} />
+            <Column gap="sm">
+              <TitledText title={challenge.title} subtitle={challenge.valueLink} />
               <DoneDays challenge={challenge} currentDate={currentDate} />
+              <ChallengeStatus challenge={challenge} />
             </Column>
           </Fragment>
         ))}
@@ -52,7 +53,6 @@ function DoneDays({ challenge, currentDate }: DoneDaysProps): ReactElement {
       role="img"
       aria-label={weekdays ? `Ticked on ${weekdays}` : 'No days ticked'}
       gap="xs"
-      style={styles.days}
     >
       {getChallengeDays(challenge, currentDate).map(({ date, isDone }) => (
         <Column key={date} fill align="center" style={[styles.day, isDone && styles.doneDay]}>
@@ -70,7 +70,6 @@ function DoneDays({ challenge, currentDate }: DoneDaysProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  days: { marginTop: spacing.xs },
   day: {
     paddingVertical: spacing.xs,
     borderRadius: radius.full,

@@ -7,13 +7,13 @@ import type { Challenge } from '../../domain/records';
 import { Row } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { Text } from '../../ui/text';
-import { formatChallengeSummary } from './challenge-text';
+import { formatChallengeProgress } from './challenge-text';
 
-export function ChallengeSummary({ challenge }: { challenge: Challenge }): ReactElement {
+export function ChallengeStatus({ challenge }: { challenge: Challenge }): ReactElement {
   return (
-    <Row wrap gap="xs" justify="space-between" style={styles.summary}>
+    <Row wrap gap="xs" justify="space-between" style={styles.status}>
       <Text variant="secondary" color="textMuted">
-        {formatChallengeSummary(challenge)}
+        {formatChallengeProgress(challenge)}
       </Text>
       {isChallengeAchieved(challenge) && <Pill label="Achieved" tint="accent" icon={Star} />}
     </Row>
@@ -21,6 +21,6 @@ export function ChallengeSummary({ challenge }: { challenge: Challenge }): React
 }
 
 const styles = StyleSheet.create({
-  // The height of the pill, so that the day boxes do not move when it appears.
-  summary: { minHeight: 29, alignContent: 'center' },
+  // The height of the pill, so that the card keeps its height when the pill fits on the line.
+  status: { minHeight: 29, alignContent: 'center' },
 });
