@@ -47,6 +47,12 @@ defineScene('goals', {
   expectedText: 'Working on',
 });
 
+defineScene('goals-none-active', {
+  seed: createGoalSeed(dentist, guitar),
+  navigate: openGoals,
+  expectedText: 'What is your next goal?',
+});
+
 defineGoalScene('goal', flat, 'View a flat');
 defineGoalScene('goal-without-steps', { title: 'Visit my sister' }, 'Mark achieved');
 defineGoalScene('goal-passed-date-longest-text', longest, 'Pick a new date');

@@ -25,6 +25,11 @@ export function getGoalProgress({ steps }: Goal): GoalProgress | undefined {
   return { doneCount, stepCount: steps.length, fraction: doneCount / steps.length };
 }
 
+/** Returns the first unticked step of an active goal. */
+export function findNextStep({ status, steps }: Goal): Goal['steps'][number] | undefined {
+  return status === 'active' ? steps.find(({ done }) => !done) : undefined;
+}
+
 /** Returns the newest goal first. */
 export function getGoalsByStatus(goals: readonly Goal[], status: Goal['status']): Goal[] {
   return goals.filter((goal) => goal.status === status).reverse();

@@ -51,8 +51,8 @@ describe('the list', () => {
     );
     const cards = screen.getAllByRole('button', { name: /^Goal / });
     expect(cards.map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Goal D',
-      'Goal B',
+      'Goal D, Mark achieved when you’re ready',
+      'Goal B, Mark achieved when you’re ready',
       'Goal C, achieved',
       'Goal A, dropped',
     ]);
@@ -62,7 +62,9 @@ describe('the list', () => {
     await openGoal({ steps });
     await pressControl('checkbox', 'Run 1k');
     await pressButton('Go back');
-    expect(screen.getByRole('button', { name: 'Run 5k, 2 of 3 steps' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Run 5k, 2 of 3 steps, Next: Run 3k' }),
+    ).toBeOnTheScreen();
   });
 
   test('mounts only the first of 500 goals', async () => {
@@ -193,6 +195,10 @@ describe('the form', () => {
     await openEditForm({ steps: buildTestSteps(Array(9).fill('Run')) });
     await pressButtonTwice('Add a step');
     expect(screen.getAllByLabelText(/^Step \d+$/)).toHaveLength(10);
+  });
+
+  test('explains the limit at ten steps', async () => {
+    await openEditForm({ steps: buildTestSteps(Array(10).fill('Run')) });
     expect(screen.getByText(/up to 10 steps/)).toBeOnTheScreen();
   });
 

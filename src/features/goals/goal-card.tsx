@@ -9,19 +9,21 @@ import { useStoreState } from '../../store/store-context';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { GoalPill } from './goal-pill';
 import { GoalProgressBar } from './goal-progress-bar';
-import { formatGoalProgress, formatTargetDate } from './goal-text';
+import { formatGoalProgress, formatNextAction, formatTargetDate } from './goal-text';
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const navigation = useNavigation();
   const { currentDate } = useStoreState();
   const progress = getGoalProgress(goal);
+  const nextAction = formatNextAction(goal);
   const labelParts = [
     goal.title,
     goal.status === 'active' ? formatTargetDate(goal, currentDate) : goal.status,
     progress && formatGoalProgress(progress),
+    nextAction,
   ];
   return (
     <PressableCard
@@ -30,7 +32,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
     >
       <Row gap="sm">
         <Column fill gap="sm" align="flex-start">
-          <Text variant="heading">{goal.title}</Text>
+          <TitledText title={goal.title} subtitle={nextAction} />
           <GoalPill goal={goal} currentDate={currentDate} />
         </Column>
         <Icon icon={ChevronRight} color="textMuted" size={20} />

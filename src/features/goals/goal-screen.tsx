@@ -54,7 +54,7 @@ export function GoalScreen({ navigation, route }: StackScreenProps<'Goal'>): Rea
         onPress={() => changeStatus('achieved')}
       />
     ) : (
-      <Button label="Back to my goals" onPress={closeScreen} />
+      <Button label="Back to goals" onPress={closeScreen} />
     );
 
   return (

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getGoalProgress } from '../../domain/goals';
+import { findNextStep, getGoalProgress } from '../../domain/goals';
 import type { Goal } from '../../domain/records';
 import { useServices } from '../../services/services-context';
 import { setGoalStepDone } from '../../store/actions/goals';
@@ -19,7 +19,7 @@ import { GoalProgressBar } from './goal-progress-bar';
 export function GoalStepsCard({ goal }: { goal: Goal }): ReactElement | null {
   const progress = getGoalProgress(goal);
   if (!progress) return null;
-  const nextStep = goal.status === 'active' ? goal.steps.find(({ done }) => !done) : undefined;
+  const nextStep = findNextStep(goal);
   return (
     <Card gap="sm" style={styles.card}>
       <GoalProgressBar progress={progress} />
