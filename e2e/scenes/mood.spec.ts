@@ -9,12 +9,19 @@ const TODAY = '2027-01-14';
 const NOTE = 'Rang my sister. It was easier than I thought.';
 const profile = { nickname: 'Sam', recoveryStartDate: '2026-11-28' };
 
+/** A click on a sheet that is still opening makes Playwright scroll its container. */
+async function waitForSheetToOpen(page) {
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
+  await expect(closeButton).toBeInViewport({ ratio: 1 });
+  // A trial click waits until the button has stopped moving.
+  await closeButton.click({ trial: true });
+}
+
 defineScene('mood-sheet', {
   profile,
   async navigate(page) {
     await pressButton(page, 'Good');
-    // A click on a sheet that is still opening makes Playwright scroll its container.
-    await expect(page.getByLabel('Note')).toBeInViewport({ ratio: 1 });
+    await waitForSheetToOpen(page);
     await pressControl(page, 'checkbox', 'Hopeful');
     await pressControl(page, 'checkbox', 'Tired');
     await enterText(page, 'Note', NOTE);
@@ -29,6 +36,7 @@ defineScene('mood-sheet-invalid-draft', {
   },
   async navigate(page) {
     await pressButton(page, 'Finish your unsaved check-in');
+    await waitForSheetToOpen(page);
     await pressButton(page, 'Save');
   },
   expectedText: 'Choose a face first',
@@ -39,9 +47,20 @@ defineScene('mood-sheet-failed-edit', {
   seed: (store) => seedMoods(store, [TODAY], 3, ['Tired']),
   async navigate(page) {
     await pressButton(page, 'Edit today’s check-in');
+    await waitForSheetToOpen(page);
     await pressButton(page, 'Save');
   },
   expectedText: 'That didn’t save',
+});
+
+defineScene('mood-discard-draft', {
+  seed: (store) => saveMoodDraft(store, TODAY, { rating: 4, tags: [], note: NOTE }),
+  async navigate(page) {
+    await pressButton(page, 'Finish your unsaved check-in');
+    await waitForSheetToOpen(page);
+    await pressButton(page, 'Discard draft');
+  },
+  expectedText: 'Discard this draft?',
 });
 
 defineScene('mood-card-draft', {
@@ -54,4 +73,10 @@ defineScene('mood-card-awful', {
   profile,
   seed: (store) => seedMoods(store, [TODAY], 1, ['Tired', 'Lonely', 'Ashamed']),
   expectedText: 'Talk to someone',
+});
+
+defineScene('mood-card-after-awful', {
+  profile,
+  seed: (store) => seedMoods(store, ['2027-01-13'], 1, ['Craving']),
+  expectedText: 'Yesterday was hard',
 });

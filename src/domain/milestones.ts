@@ -1,6 +1,7 @@
 import { flattenMonths } from './by-month';
 import { countAchievedChallenges } from './challenges';
-import { addDays, getDateOfTimestamp } from './dates';
+import { addDays, getDateOfTimestamp, getTimeOfTimestamp } from './dates';
+import { findRecentLowestEntry } from './mood-support';
 import { countLongestStreak, getMoodEntriesInRange } from './moods';
 import { type Milestone, type Profile, type UserRecords, WEEK_COUNT } from './records';
 import { countRecoveryDays, getEndedPeriods } from './recovery';
@@ -14,6 +15,7 @@ export type MilestoneRecords = Pick<
 >;
 
 const MOOD_STREAK_LENGTH = 7;
+const OVERNIGHT_DEFERRAL_END_TIME = '09:00';
 
 function defineMilestones(kind: MilestoneKind, thresholds: number[]): MilestoneDefinition[] {
   return thresholds.map((threshold) => ({ id: `${kind}-${threshold}`, kind, threshold }));
@@ -108,6 +110,18 @@ export function getPendingCelebration(
   return MILESTONE_DEFINITIONS.filter(({ id }) => pendingIds.includes(id)).sort(
     (first, second) => second.threshold - first.threshold,
   );
+}
+
+/** True from midnight until 09:00 after a lapse or a rating of 1, although a new day has begun. */
+export function isCelebrationDeferredOvernight(
+  { profile, moodEntries }: Pick<UserRecords, 'profile' | 'moodEntries'>,
+  timestamp: string,
+): boolean {
+  if (getTimeOfTimestamp(timestamp) >= OVERNIGHT_DEFERRAL_END_TIME) return false;
+  const currentDate = getDateOfTimestamp(timestamp);
+  const previousDate = addDays(currentDate, -1);
+  const hasRecentLapse = (profile?.lapses ?? []).some(({ date }) => date >= previousDate);
+  return hasRecentLapse || findRecentLowestEntry(moodEntries, currentDate) !== undefined;
 }
 
 export function markCelebrated(milestone: Milestone): Milestone {

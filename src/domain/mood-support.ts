@@ -1,4 +1,6 @@
-import type { MoodEntry } from './records';
+import { addDays } from './dates';
+import { findMoodEntry } from './moods';
+import type { ByMonth, MoodEntry } from './records';
 
 const URGE_TAG = 'Craving';
 const DEFAULT_SKILL_ID = 'anchor-points';
@@ -19,4 +21,14 @@ export function getSuggestedSkillId({ rating, tags }: MoodEntry): string | undef
 /** The lowest rating adds "Talk to someone" to Today and defers any celebration. */
 export function hasLowestRating(entry: MoodEntry): boolean {
   return entry.rating === 1;
+}
+
+/** Returns today's entry, or yesterday's while today has none, if that entry is rated 1. */
+export function findRecentLowestEntry(
+  entries: ByMonth<MoodEntry>,
+  currentDate: string,
+): MoodEntry | undefined {
+  const entry =
+    findMoodEntry(entries, currentDate) ?? findMoodEntry(entries, addDays(currentDate, -1));
+  return entry && hasLowestRating(entry) ? entry : undefined;
 }

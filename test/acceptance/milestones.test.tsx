@@ -144,6 +144,16 @@ describe('the celebration', () => {
     expect(getCelebrationTitles()).toEqual(['One week']);
   });
 
+  test('does not open when the app launches in the night after a lapse', async () => {
+    const services = await renderApp({
+      now: '2027-01-14T22:50',
+      seed: (store) => recordLapse(store, { id: 'lapse', choice: 'start_new_count' }),
+    });
+    services.clock.setTime('2027-01-15T03:00');
+    await restartApp(services);
+    expect(getCelebrationTitles()).toEqual([]);
+  });
+
   test('does not return after its own Get help', async () => {
     const services = await renderWithPendingWeek();
     await pressButton('Get help');

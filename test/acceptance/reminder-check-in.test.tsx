@@ -39,6 +39,31 @@ test('opens the sheet over another tab', async () => {
   expect(queryMoodSheets()).toHaveLength(1);
 });
 
+test('offers support after a rating of 1 when the tap arrived on another tab', async () => {
+  const services = await renderApp();
+  await openTab('Tools');
+  await tapReminder(services);
+  await pressControl('radio', 'Awful');
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: 'Talk to someone' })).toBeOnTheScreen();
+});
+
+test('hides a sheet of another tab', async () => {
+  const services = await renderApp();
+  await openTab('Progress', 'Journal');
+  await pressButton('Add a missed day');
+  await tapReminder(services);
+  expect(screen.queryByText('Which day?', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test('asks before it closes a changed form', async () => {
+  const services = await renderApp();
+  await pressButton(/^Today’s focus/);
+  await enterText('What small step will you take?', 'Cook a meal');
+  await tapReminder(services);
+  expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+});
+
 test('opens the sheet from a screen above the tabs', async () => {
   const services = await renderApp();
   await pressButton('Settings');

@@ -9,6 +9,7 @@ import { Card, PressableCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { spacing } from '../../ui/tokens';
 import { MILESTONE_KINDS } from './milestone-kinds';
 import { BADGE_SIZE, Rosette } from './rosette';
@@ -73,10 +74,7 @@ export function SingleBadgeCard({ badge, onPress }: SingleBadgeCardProps): React
       : `${badge.progressCount} of ${badge.threshold} so far`;
   const content = (
     <BadgeRow badge={badge}>
-      <Text variant="heading">{MILESTONE_KINDS[badge.kind].title}</Text>
-      <Text variant="secondary" color="textMuted">
-        {status}
-      </Text>
+      <TitledText title={MILESTONE_KINDS[badge.kind].title} subtitle={status} />
       {badge.status !== 'earned' && <BadgeProgress badge={badge} />}
     </BadgeRow>
   );

@@ -30,7 +30,9 @@ const OUTLINE_PATH = lineRadial().curve(curveLinearClosed)(
 
 // Font sizes, as fractions of the rosette's size.
 const NUMBER_FRACTION = 0.3;
-const UNIT_FRACTION = 0.11;
+const UNIT_FRACTION = 0.105;
+/** Raises the text to where the disc is wide enough for the longest unit. */
+const BOTTOM_PADDING_FRACTION = 0.05;
 
 interface RosetteProps {
   milestone: MilestoneDefinition;
@@ -46,7 +48,13 @@ export function Rosette({ milestone, isEarned, size }: RosetteProps): ReactEleme
   const numberSize = size * NUMBER_FRACTION;
   const unitSize = size * UNIT_FRACTION;
   return (
-    <View aria-hidden style={[styles.rosette, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.rosette,
+        { width: size, height: size, paddingBottom: size * BOTTOM_PADDING_FRACTION },
+      ]}
+    >
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="-50 -50 100 100">
           <Path d={OUTLINE_PATH ?? ''} fill={isEarned ? color : colors.surfaceMuted} />

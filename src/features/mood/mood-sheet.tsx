@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { formatDateWithYear, formatLongDate } from '../../domain/dates';
@@ -62,7 +62,7 @@ export function MoodSheet({ date, initialRating, onClose }: MoodSheetProps): Rea
 
   const footer = (
     <>
-      {/* Beside Save, because the faces may have scrolled out of view. */}
+      {/* Beside Save, because the invalid field may have scrolled out of view. */}
       <FieldError message={saveError} />
       <Row>
         {findMoodEntry(moodEntries, date) && (

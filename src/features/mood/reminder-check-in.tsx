@@ -17,8 +17,9 @@ export function ReminderCheckIn(): ReactElement | null {
   const isOpen = date !== undefined && !isLocked;
 
   useReminderTap(() => {
-    // A changed form asks first. If the user stays in it, the sheet opens after they leave.
-    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo('Tabs'));
+    // Today offers support after a low rating. A changed form asks before it closes; if the user
+    // stays in it, the sheet opens after they leave.
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
     // The tap can arrive before the resume that refreshes `state.currentDate`.
     setDate(readCurrentDate(store));
   });

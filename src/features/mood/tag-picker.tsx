@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { feelingTags } from '../../content/feeling-tags';
+import { toggleItem } from '../../domain/collections';
 import { MAX_MOOD_TAG_COUNT } from '../../domain/records';
 import { Chip } from '../../ui/chip';
 import { Column, Row } from '../../ui/layout';
@@ -23,10 +24,6 @@ export function TagPicker({ value, onChange }: TagPickerProps): ReactElement {
   const countText = value.length > 0 ? `${value.length} of ${MAX_MOOD_TAG_COUNT}` : undefined;
   useAnnouncement(countText);
 
-  function toggleTag(tag: string): void {
-    onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
-  }
-
   return (
     <Column>
       <Row wrap gap="none" align="baseline" justify="space-between" style={styles.header}>
@@ -43,7 +40,7 @@ export function TagPicker({ value, onChange }: TagPickerProps): ReactElement {
             label={tag}
             isSelected={value.includes(tag)}
             isDisabled={isFull && !value.includes(tag)}
-            onPress={() => toggleTag(tag)}
+            onPress={() => onChange(toggleItem(value, tag))}
           />
         ))}
       </Row>

@@ -13,6 +13,7 @@ import { FORM_FAILURE_MESSAGE, useSaveHandler } from '../shared/use-save-handler
 import { RATINGS } from './rating-labels';
 
 const DRAFT_FAILURE_MESSAGE = 'Your draft didn’t save. It will be lost if you close this.';
+const LONG_NOTE_MESSAGE = 'Shorten your note to save it.';
 const FUTURE_DATE_MESSAGE = 'This day hasn’t started where you are. You can save it once it has.';
 
 const moodFormSchema = z.object({
@@ -36,7 +37,7 @@ interface MoodFormOptions {
 interface MoodForm {
   fields: MoodFields;
   noteError: string | undefined;
-  /** Any other reason why Save was refused. */
+  /** The reason why Save was refused. */
   saveError: string | undefined;
   /** Also stores the fields as the draft of `date`. */
   updateField: <Name extends keyof MoodFields>(name: Name, value: MoodFields[Name]) => void;
@@ -55,7 +56,8 @@ export function useMoodForm({ date, initialRating, onSaved }: MoodFormOptions): 
     control: form.control,
     name: ['rating', 'tags', 'note'],
   });
-  const { errors } = form.formState;
+  const { errors, isSubmitted } = form.formState;
+  const noteSaveError = isSubmitted && errors.note ? LONG_NOTE_MESSAGE : undefined;
 
   function submitEntry(validFields: ValidMoodFields): void {
     try {
@@ -76,7 +78,7 @@ export function useMoodForm({ date, initialRating, onSaved }: MoodFormOptions): 
   return {
     fields: { rating, tags, note },
     noteError: errors.note?.message,
-    saveError: errors.rating?.message ?? errors.root?.message,
+    saveError: errors.rating?.message ?? noteSaveError ?? errors.root?.message,
     updateField(name, value) {
       form.setValue<keyof MoodFields>(name, value, { shouldValidate: true });
       void saveDraft();

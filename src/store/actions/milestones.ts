@@ -1,5 +1,9 @@
 import { hasSameRecords } from '../../domain/collections';
-import { evaluateMilestones, markCelebrated } from '../../domain/milestones';
+import {
+  evaluateMilestones,
+  isCelebrationDeferredOvernight,
+  markCelebrated,
+} from '../../domain/milestones';
 import type { Milestone } from '../../domain/records';
 import { readCurrentDate } from '../current-date';
 import { ignoreWriteError } from '../errors';
@@ -17,14 +21,20 @@ export function updateMilestones(store: Store): void {
   writeMilestones(store, evaluateMilestones(store.state, store.services.clock.getTimestamp()));
 }
 
-/** Ends any deferral and evaluates milestones, searching moods only around `savedDate`. */
+/** Ends a deferral by `deferCelebration`, and applies the overnight one. */
+export function resetCelebrationDeferral(store: Store): void {
+  const timestamp = store.services.clock.getTimestamp();
+  store.state.isCelebrationDeferred = isCelebrationDeferredOvernight(store.state, timestamp);
+}
+
+/** Resets the deferral and evaluates milestones, searching moods only around `savedDate`. */
 export function updateMilestonesAfterSave(store: Store, savedDate = readCurrentDate(store)): void {
   const timestamp = store.services.clock.getTimestamp();
-  store.state.isCelebrationDeferred = false;
+  resetCelebrationDeferral(store);
   writeMilestones(store, evaluateMilestones(store.state, timestamp, savedDate));
 }
 
-/** Holds back the celebration sheet until the next app open or save. */
+/** Defers the celebration sheet until the next app open or save. */
 export function deferCelebration(store: Store): void {
   store.state.isCelebrationDeferred = true;
 }
