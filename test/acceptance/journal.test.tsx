@@ -55,6 +55,19 @@ describe('entries', () => {
     expect(getRowNames()).toEqual(['Today, Great']);
   });
 
+  test('adds today’s check-in from the chart', async () => {
+    await openJournalWithMoods(['2027-01-13']);
+    await pressButton('Check in now');
+    await pressControl('radio', 'Great');
+    await pressButton('Save');
+    expect(getRowNames()).toEqual(['Today, Great', 'Yesterday, Okay']);
+  });
+
+  test('offers no check-in once today has an entry', async () => {
+    await openJournalWithMoods(['2027-01-14']);
+    expect(screen.queryByRole('button', { name: 'Check in now' })).not.toBeOnTheScreen();
+  });
+
   test('lists the newest entry first', async () => {
     await openJournalWithMoods(['2026-12-31', '2027-01-13', '2027-01-02']);
     expect(getRowNames()).toEqual([

@@ -37,7 +37,7 @@ export const EntryRow = memo(function EntryRow({
           </Text>
         </Column>
       </Row>
-      {note !== undefined && <Text variant="secondary">{note}</Text>}
+      {Boolean(note) && <Text variant="secondary">{note}</Text>}
     </PressableCard>
   );
 });

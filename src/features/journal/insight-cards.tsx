@@ -16,22 +16,10 @@ import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
+import { TitledText } from '../../ui/titled-text';
 import { radius, spacing, tints, type Tint } from '../../ui/tokens';
 
 const LISTED_TAG_COUNT = 5;
-
-function CardTitle({ title, subtitle }: { title: string; subtitle: string }): ReactElement {
-  return (
-    <Column gap="xxs">
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      <Text variant="secondary" color="textMuted">
-        {subtitle}
-      </Text>
-    </Column>
-  );
-}
 
 export function FeelingsCard({ month }: { month: string }): ReactElement {
   const { currentDate, moodEntries } = useStoreState();
@@ -39,7 +27,8 @@ export function FeelingsCard({ month }: { month: string }): ReactElement {
   const tagCounts = countTags(entries).slice(0, LISTED_TAG_COUNT);
   return (
     <Card>
-      <CardTitle
+      <TitledText
+        isHeading
         title={`Feelings in ${formatMonth(month, currentDate)}`}
         subtitle={
           tagCounts.length > 0
@@ -101,7 +90,8 @@ export const PracticeCard = memo(function PracticeCard(): ReactElement {
   if (!comparison) {
     return (
       <Card>
-        <CardTitle
+        <TitledText
+          isHeading
           title="Mood and practice"
           subtitle={`This compares days when you used a skill or exercise with other days. It shows once you have checked in on ${MIN_COMPARISON_DAY_COUNT} days of each.`}
         />
@@ -110,7 +100,11 @@ export const PracticeCard = memo(function PracticeCard(): ReactElement {
   }
   return (
     <Card>
-      <CardTitle title="Mood and practice" subtitle="Your average mood so far, out of 5" />
+      <TitledText
+        isHeading
+        title="Mood and practice"
+        subtitle="Your average mood so far, out of 5"
+      />
       <Row wrap gap="sm" align="stretch">
         <AverageTile label="With practice" tint="primary" {...comparison.withPractice} />
         <AverageTile label="Without practice" tint="neutral" {...comparison.withoutPractice} />

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getMonths } from '../../domain/by-month';
-import { getMoodSeries } from '../../domain/moods';
+import { findMoodEntry, getMoodSeries } from '../../domain/moods';
 import { useStoreState } from '../../store/store-context';
 import { Button, TextButton } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -20,12 +20,15 @@ import { EntryList } from './entry-list';
 import { MissedDaySheet } from './missed-day-sheet';
 import { MoodChart } from './mood-chart';
 
-function ChartCard(): ReactElement {
+function ChartCard({ onCheckIn }: { onCheckIn: () => void }): ReactElement {
   const navigation = useNavigation();
   const { currentDate, moodEntries } = useStoreState();
   return (
     <Card style={styles.chartCard}>
       <MoodChart series={getMoodSeries(moodEntries, currentDate)} currentDate={currentDate} />
+      {!findMoodEntry(moodEntries, currentDate) && (
+        <Button label="Check in now" variant="secondary" isCompact onPress={onCheckIn} />
+      )}
       <Column gap="none">
         <Divider />
         <ListRow
@@ -44,6 +47,7 @@ export function JournalSection(): ReactElement {
   const [isOldestFirst, setIsOldestFirst] = useState(false);
   const [isChoosingDay, setIsChoosingDay] = useState(false);
   const monthCount = getMonths(moodEntries).length;
+  const openTodaySheet = (): void => openMoodSheet(currentDate);
 
   const missedDayButton = (
     <TextButton label="Add a missed day" icon={Plus} onPress={() => setIsChoosingDay(true)} />
@@ -51,7 +55,7 @@ export function JournalSection(): ReactElement {
 
   const listHeader = (
     <Column gap="xs">
-      <ChartCard />
+      <ChartCard onCheckIn={openTodaySheet} />
       <Row wrap gap="none" justify="space-between" style={styles.actions}>
         {missedDayButton}
         {(monthCount > 1 || isOldestFirst) && (
@@ -77,7 +81,7 @@ export function JournalSection(): ReactElement {
             message="Pick a face for your day. In time, you’ll see how your mood moves."
           >
             <Column gap="sm" align="center">
-              <Button label="Check in now" onPress={() => openMoodSheet(currentDate)} />
+              <Button label="Check in now" onPress={openTodaySheet} />
               {missedDayButton}
             </Column>
           </EmptyState>

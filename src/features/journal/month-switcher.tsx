@@ -33,6 +33,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactEle
       <IconButton
         icon={ChevronLeft}
         label="Previous month"
+        isRepeatable
         onPress={() => onChange(addMonths(month, -1))}
       />
       <Touchable
@@ -49,6 +50,7 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactEle
       <IconButton
         icon={ChevronRight}
         label="Next month"
+        isRepeatable
         isDisabled={month >= currentMonth}
         onPress={() => onChange(addMonths(month, 1))}
       />

@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout';
 import { MoodFace } from '../../ui/mood-face';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
+import { TitledText } from '../../ui/titled-text';
 import { maxFontScale, moodColors, spacing } from '../../ui/tokens';
 import { RATING_LABELS, RATINGS } from '../mood/rating-labels';
 import { buildChartGeometry, getRatingY, PLOT_HEIGHT } from './chart-geometry';
@@ -69,14 +70,11 @@ export function MoodChart({ series, currentDate }: MoodChartProps): ReactElement
   return (
     <Column gap="sm">
       <Row wrap gap="sm" align="flex-start" justify="space-between">
-        <Column gap="xxs">
-          <Text role="heading" variant="heading">
-            {`Last ${points.length} days`}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {entryCount === 0 ? 'No check-ins' : formatCount(entryCount, 'check-in')}
-          </Text>
-        </Column>
+        <TitledText
+          isHeading
+          title={`Last ${points.length} days`}
+          subtitle={entryCount === 0 ? 'No check-ins' : formatCount(entryCount, 'check-in')}
+        />
         {average !== undefined && (
           <Column accessible gap="none" align="flex-end" style={styles.average}>
             <Text variant="title">{average.toFixed(1)}</Text>

@@ -80,7 +80,7 @@ export function PersonalValuesScreen(): ReactElement {
       }
     >
       <Column gap="sm">
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="title">
           What matters to me
         </Text>
         <Text color="textMuted">

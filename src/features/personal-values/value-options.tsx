@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { values } from '../../content/values';
+import { toggleItem } from '../../domain/collections';
 import { MAX_PERSONAL_VALUE_COUNT } from '../../domain/personal-values';
 import { useServices } from '../../services/services-context';
 import { Column } from '../../ui/layout';
@@ -26,11 +27,7 @@ export function ValueOptions({
 
   function toggleLabel(label: string): void {
     haptics.playSelection();
-    onChange(
-      selectedLabels.includes(label)
-        ? selectedLabels.filter((selectedLabel) => selectedLabel !== label)
-        : [...selectedLabels, label],
-    );
+    onChange(toggleItem(selectedLabels, label));
   }
 
   return (
