@@ -32,7 +32,7 @@ function isWithinDays(date: string, otherDate: string, dayCount: number): boolea
   return Math.abs(getDayNumber(date) - getDayNumber(otherDate)) < dayCount;
 }
 
-function compareScores(
+export function compareScores(
   { reliableChange }: QuestionnaireRules,
   earlier: AssessmentResult,
   later: AssessmentResult,
@@ -75,13 +75,13 @@ export function isWorseScore({
   return previousComparison?.change === 'worse' || firstComparison?.change === 'worse';
 }
 
-/** Whether taking the questionnaire on `currentDate` would be an early repeat. */
-export function isWithinRecallPeriod(
+/** Returns the result that would make taking the questionnaire on `currentDate` an early repeat. */
+export function findRecentResult(
   { id, recallDays }: QuestionnaireRules,
   allResults: readonly AssessmentResult[],
   currentDate: string,
-): boolean {
-  return allResults.some(
+): AssessmentResult | undefined {
+  return allResults.findLast(
     (result) =>
       result.questionnaireId === id && isWithinDays(getResultDate(result), currentDate, recallDays),
   );
@@ -105,7 +105,7 @@ export function findDueQuestionnaire<T extends QuestionnaireRules>(
     return (
       (isTaken || profile?.mode === 'group') &&
       !isDismissed &&
-      !isWithinRecallPeriod(questionnaire, assessmentResults, currentDate)
+      !findRecentResult(questionnaire, assessmentResults, currentDate)
     );
   });
 }

@@ -1,4 +1,5 @@
 import type { QuestionnaireRules } from './assessment-scoring';
+import type { ChartBand } from './chart-scales';
 import type { DateRange } from './dates';
 import type { PracticeLog, Rating } from './records';
 
@@ -56,8 +57,8 @@ export interface ReportChart {
   /** The text alternative. */
   description: string;
   range: DateRange;
-  /** Lowest first. Each covers the integers from `min` to `max`. */
-  bands: readonly { label: string; min: number; max: number }[];
+  /** Lowest first. */
+  bands: readonly ChartBand[];
   /** A gap in the data starts a new line. */
   lines: ReportPoint[][];
 }

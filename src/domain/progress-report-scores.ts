@@ -1,10 +1,12 @@
 import {
   type AssessmentHistoryItem,
+  compareScores,
   getAssessmentHistory,
   getResultDate,
 } from './assessment-history';
+import { formatQuestionnaireName, formatScoreDifference } from './assessment-labels';
 import { getMaxScore } from './assessment-scoring';
-import { type DateRange, formatDateWithYear, isDateInRange } from './dates';
+import { addDays, type DateRange, formatDateWithYear, isDateInRange } from './dates';
 import type { ReportContent, ReportQuestionnaire, ReportSection } from './progress-report-model';
 import type { AssessmentResult, UserRecords } from './records';
 import { formatCount } from './text';
@@ -15,7 +17,6 @@ const NO_RESULTS_SUMMARY = 'No questionnaires in this period.';
 interface QuestionnaireResults {
   questionnaire: ReportQuestionnaire;
   history: AssessmentHistoryItem[];
-  first: AssessmentResult;
   latest: AssessmentResult;
 }
 
@@ -26,12 +27,14 @@ function getResultsInRange(
   { questionnaires }: ReportContent,
 ): QuestionnaireResults[] {
   return questionnaires.flatMap((questionnaire) => {
-    const history = getAssessmentHistory(questionnaire, assessmentResults).filter(({ result }) =>
+    // A result from one recall period before `range` can make the first in it an early repeat.
+    const cutoffDate = addDays(range.startDate, -questionnaire.recallDays);
+    const results = assessmentResults.filter((result) => getResultDate(result) >= cutoffDate);
+    const history = getAssessmentHistory(questionnaire, results).filter(({ result }) =>
       isDateInRange(getResultDate(result), range),
     );
-    const first = history[0]?.result;
     const latest = history.at(-1)?.result;
-    return first && latest ? [{ questionnaire, history, first, latest }] : [];
+    return latest ? [{ questionnaire, history, latest }] : [];
   });
 }
 
@@ -39,25 +42,27 @@ function formatResultDate(result: AssessmentResult): string {
   return formatDateWithYear(getResultDate(result));
 }
 
-function describeDifference({ questionnaire, first, latest }: QuestionnaireResults): string {
-  if (first === latest) return '';
-  const difference = latest.total - first.total;
-  if (difference === 0) return ` The same as on ${formatResultDate(first)}.`;
-  const pointCount = Math.abs(difference);
-  const direction = difference < 0 ? 'lower' : 'higher';
-  const { reliableChange } = questionnaire;
-  const caveat =
-    reliableChange !== null && pointCount < reliableChange ? ', too small to call a change' : '';
-  return ` ${formatCount(pointCount, 'point')} ${direction} than on ${formatResultDate(first)}${caveat}.`;
+/** Compares the latest result with the previous one and with the first in the period. */
+function describeDifferences({ questionnaire, history, latest }: QuestionnaireResults): string[] {
+  const earlierResults = history.slice(0, -1).map(({ result }) => result);
+  const baselines = new Set([...earlierResults.slice(-1), ...earlierResults.slice(0, 1)]);
+  return Array.from(baselines, (baseline) => {
+    const { difference, change } = compareScores(questionnaire, baseline, latest);
+    const caveat = change === 'similar' && difference !== 0 ? ', too small to call a change' : '';
+    return `${formatScoreDifference(difference, `on ${formatResultDate(baseline)}`)}${caveat}.`;
+  });
 }
 
 function buildScoreSection(results: QuestionnaireResults, range: DateRange): ReportSection {
   const { questionnaire, history, latest } = results;
-  const title = `${questionnaire.topic} (${questionnaire.title})`;
+  const title = formatQuestionnaireName(questionnaire);
   const maxScore = getMaxScore(questionnaire);
   const listedHistory = history.slice(-MAX_RESULT_ROW_COUNT).reverse();
   const footnotes = [
     'Lower is better.',
+    // Independent of the answer, so it discloses nothing. A low total must not reassure the reader.
+    questionnaire.selfHarmItemIndex !== null &&
+      'A total does not show how the question on self-harm was answered.',
     history.length > listedHistory.length &&
       `The list shows the latest ${listedHistory.length} of ${history.length} scores.`,
     listedHistory.some(({ isEarlyRepeat }) => isEarlyRepeat) &&
@@ -65,7 +70,10 @@ function buildScoreSection(results: QuestionnaireResults, range: DateRange): Rep
   ];
   return {
     title,
-    summary: `Latest score ${latest.total} out of ${maxScore} (${latest.band.toLowerCase()}).${describeDifference(results)}`,
+    summary: [
+      `Latest score ${latest.total} out of ${maxScore} (${latest.band.toLowerCase()}).`,
+      ...describeDifferences(results),
+    ].join(' '),
     highlight: { value: `${latest.total} / ${maxScore}`, label: title },
     chart: {
       description: `Chart of ${formatCount(history.length, 'score')} for ${title}`,

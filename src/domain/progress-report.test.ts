@@ -64,6 +64,18 @@ describe('period', () => {
     const records = { profile: buildTestProfile(), ...buildMoodRecords({ '2026-12-30': 3 }) };
     expect(buildReport(records).subtitle).toMatch(/^30 Dec 2026/);
   });
+
+  test('does not extend to a lapse that is left out', () => {
+    const profile = buildTestProfile({ lapses: [{ id: 'lapse', date: '2026-12-25' }] });
+    expect(buildReport({ profile }).subtitle).toMatch(/^1 Jan 2027/);
+  });
+
+  test('reads no month of moods from before the period', () => {
+    const readMonth = jest.fn(() => [buildTestMood('2026-01-05')]);
+    const moodEntries = Object.defineProperty({}, '2026-01', { enumerable: true, get: readMonth });
+    buildReport({ moodEntries });
+    expect(readMonth).not.toHaveBeenCalled();
+  });
 });
 
 describe('personal parts', () => {
@@ -103,7 +115,7 @@ describe('personal parts', () => {
   });
 });
 
-describe('scores', () => {
+describe('the score section', () => {
   test.each([
     ['gad7', 12, 8, '4 points lower than on 1 Jan 2027.'],
     ['gad7', 12, 9, '3 points lower than on 1 Jan 2027, too small to call a change.'],
@@ -117,12 +129,40 @@ describe('scores', () => {
     expect(buildSection('scores', { assessmentResults }).summary).toContain(expectedText);
   });
 
+  test('compares the latest score with the previous one and with the first', () => {
+    const assessmentResults = [
+      buildTestResult('phq9', '2027-01-01', 14),
+      buildTestResult('phq9', '2027-01-07', 7),
+      buildTestResult('phq9', '2027-01-14', 20),
+    ];
+    expect(buildSection('scores', { assessmentResults }).summary).toContain(
+      '13 points higher than on 7 Jan 2027. 6 points higher than on 1 Jan 2027.',
+    );
+  });
+
   test('flags an early repeat of a result from before the period', () => {
     const assessmentResults = ['2026-12-31', '2027-01-02'].map((date) =>
       buildTestResult('gad7', date),
     );
     const { rows } = buildSection('scores', { assessmentResults });
     expect(rows.map(({ label }) => label)).toEqual(['2 Jan 2027 *']);
+  });
+
+  test('is the same for equal totals with and without a self-harm answer', () => {
+    const [withAnswer, withoutAnswer] = [
+      [0, 0, 0, 0, 0, 0, 0, 0, 2],
+      [2, 0, 0, 0, 0, 0, 0, 0, 0],
+    ].map((answers) =>
+      buildReport({
+        assessmentResults: [{ ...buildTestResult('phq9', '2027-01-10', 2), answers }],
+      }),
+    );
+    expect(withAnswer).toEqual(withoutAnswer);
+  });
+
+  test('says that a PHQ-9 total does not show the self-harm answer', () => {
+    const assessmentResults = [buildTestResult('phq9', '2027-01-10')];
+    expect(buildSection('scores', { assessmentResults }).footnote).toContain('self-harm');
   });
 
   test('ignores a result of a questionnaire that is not bundled', () => {

@@ -55,26 +55,35 @@ const SECTION_BUILDERS: [SectionPart, SectionBuilder][] = [
 ];
 
 /** A missed day, a tick or a lapse can be dated before the profile was created. */
-function findFirstDate(records: UserRecords, { parts }: ReportOptions, endDate: string): string {
+function findFirstDate(records: UserRecords, { parts }: ReportOptions, latestDate: string): string {
   const { profile, moodEntries, practiceLogs, assessmentResults, challenges } = records;
   // A lapse that the user leaves out must not show as the first date of the report.
   const lapses = parts.includes('lapses') ? (profile?.lapses ?? []) : [];
   return [
-    profile ? getDateOfTimestamp(profile.createdAt) : endDate,
     ...flattenMonths(moodEntries).map(({ date }) => date),
     ...flattenMonths(practiceLogs).map(getPracticeDate),
     ...assessmentResults.map(getResultDate),
     ...challenges.flatMap(({ doneDates }) => doneDates),
     ...lapses.map(({ date }) => date),
-  ].reduce((firstDate, date) => (date < firstDate ? date : firstDate), endDate);
+  ].reduce((firstDate, date) => (date < firstDate ? date : firstDate), latestDate);
+}
+
+function getPeriodStartDate({ period }: ReportOptions, endDate: string): string | undefined {
+  if (period === 'all_time') return undefined;
+  return addDays(endDate, 1 - WEEK_COUNT_BY_PERIOD[period] * DAYS_PER_WEEK);
 }
 
 /** Starts no earlier than the first record, so that days before it do not look like missed days. */
 function getReportRange(records: UserRecords, options: ReportOptions, endDate: string): DateRange {
-  const firstDate = findFirstDate(records, options, endDate);
-  if (options.period === 'all_time') return { startDate: firstDate, endDate };
-  const startDate = addDays(endDate, 1 - WEEK_COUNT_BY_PERIOD[options.period] * DAYS_PER_WEEK);
-  return { startDate: startDate > firstDate ? startDate : firstDate, endDate };
+  const periodStartDate = getPeriodStartDate(options, endDate);
+  const profileDate = records.profile ? getDateOfTimestamp(records.profile.createdAt) : endDate;
+  // A profile that predates the period settles the range without a search of the history.
+  if (periodStartDate && profileDate <= periodStartDate) {
+    return { startDate: periodStartDate, endDate };
+  }
+  const firstDate = findFirstDate(records, options, profileDate < endDate ? profileDate : endDate);
+  const startDate = periodStartDate && periodStartDate > firstDate ? periodStartDate : firstDate;
+  return { startDate, endDate };
 }
 
 function formatDateRange({ startDate, endDate }: DateRange): string {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { questionnaires, type Questionnaire } from '../../content/questionnaires';
 import { getResultDate } from '../../domain/assessment-history';
+import { formatQuestionnaireName } from '../../domain/assessment-labels';
 import { getMaxScore } from '../../domain/assessment-scoring';
 import { formatDateWithYear, formatRelativeDate } from '../../domain/dates';
 import type { AssessmentResult } from '../../domain/records';
@@ -13,11 +14,11 @@ import { useStoreState } from '../../store/store-context';
 import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Thumbnail } from '../../ui/illustration';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Divider } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { spacing } from '../../ui/tokens';
-import { formatQuestionnaireName } from './assessment-text';
 import { BandPill } from './band-pill';
 import { getQuestionnaireIllustration } from './questionnaire-illustration';
 import { useAssessmentHistory } from './use-assessment-history';
@@ -47,12 +48,12 @@ function QuestionnaireCard({ questionnaire }: { questionnaire: Questionnaire }):
     >
       <Row>
         <Thumbnail name={getQuestionnaireIllustration(questionnaire)} size={THUMBNAIL_SIZE} />
-        <Column fill gap="xxs">
-          <Text variant="title">{topic}</Text>
-          <Text variant="secondary" color="textMuted">
-            {title} · {formatCount(items.length, 'question')}
-          </Text>
-        </Column>
+        <TitledText
+          fill
+          titleVariant="title"
+          title={topic}
+          subtitle={`${title} · ${formatCount(items.length, 'question')}`}
+        />
         <Icon icon={ChevronRight} color="textMuted" size={20} />
       </Row>
       {latestResult ? (

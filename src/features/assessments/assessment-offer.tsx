@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { questionnaires } from '../../content/questionnaires';
 import { findDueQuestionnaire } from '../../domain/assessment-history';
+import { formatQuestionnaireName } from '../../domain/assessment-labels';
 import { dismissAssessmentOffer } from '../../store/actions/assessments';
 import { useStore, useStoreState } from '../../store/store-context';
 import { Button, ButtonRow } from '../../ui/button';
@@ -11,14 +11,17 @@ import { Card } from '../../ui/card';
 import { Thumbnail } from '../../ui/illustration';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { useSaveHandler } from '../shared/use-save-handler';
-import { formatQuestionnaireLength, formatQuestionnaireName } from './assessment-text';
+import { formatQuestionnaireLength } from './assessment-text';
 import { getQuestionnaireIllustration } from './questionnaire-illustration';
 
 const THUMBNAIL_SIZE = 64;
 
 export function AssessmentOffer(): ReactElement | null {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const store = useStore();
   const { profile, assessmentResults, currentDate } = useStoreState();
   const dismissOffer = useSaveHandler((id: string) => dismissAssessmentOffer(store, id));
@@ -29,18 +32,19 @@ export function AssessmentOffer(): ReactElement | null {
   const name = formatQuestionnaireName(questionnaire);
   return (
     <Card>
-      <Row wrap>
-        <Thumbnail name={getQuestionnaireIllustration(questionnaire)} size={THUMBNAIL_SIZE} />
-        <Column gap="xxs" style={styles.text}>
+      <Row>
+        {!isNarrow && (
+          <Thumbnail name={getQuestionnaireIllustration(questionnaire)} size={THUMBNAIL_SIZE} />
+        )}
+        <Column fill gap="xxs">
           <Text variant="caption" color="textMuted">
             {name}
           </Text>
-          <Text role="heading" variant="heading">
-            How have things been?
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {formatQuestionnaireLength(questionnaire)}
-          </Text>
+          <TitledText
+            isHeading
+            title="How have things been?"
+            subtitle={formatQuestionnaireLength(questionnaire)}
+          />
         </Column>
       </Row>
       <ButtonRow>
@@ -63,5 +67,3 @@ export function AssessmentOffer(): ReactElement | null {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });

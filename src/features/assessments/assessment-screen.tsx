@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { getQuestionnaire, type Questionnaire } from '../../content/questionnaires';
-import { isWithinRecallPeriod } from '../../domain/assessment-history';
+import { findRecentResult } from '../../domain/assessment-history';
 import { useStoreState } from '../../store/store-context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
@@ -39,14 +39,12 @@ export function AssessmentScreen({
   route,
 }: StackScreenProps<'Assessment'>): ReactElement {
   const contentStyle = useContentStyle(true);
-  const { currentDate } = useStoreState();
+  const { assessmentResults, currentDate } = useStoreState();
   const { questionnaireId } = route.params;
   const questionnaire = getQuestionnaire(questionnaireId);
   const history = useAssessmentHistory(questionnaire);
   const hasResults = history.length > 0;
-  const recentResult = history.findLast(({ result }) =>
-    isWithinRecallPeriod(questionnaire, [result], currentDate),
-  )?.result;
+  const recentResult = findRecentResult(questionnaire, assessmentResults, currentDate);
 
   const listHeader = (
     <Column>

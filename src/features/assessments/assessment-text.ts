@@ -1,5 +1,6 @@
 import type { Questionnaire } from '../../content/questionnaires';
 import { getResultDate, type ScoreComparison } from '../../domain/assessment-history';
+import { formatScoreDifference } from '../../domain/assessment-labels';
 import { formatDateWithYear } from '../../domain/dates';
 import type { AssessmentResult } from '../../domain/records';
 import { formatCount } from '../../domain/text';
@@ -15,11 +16,6 @@ const DETAIL_BY_CHANGE: Record<ScoreComparison['change'], string> = {
   unrated: 'This questionnaire can’t tell if that is a real change.',
 };
 
-/** "Anxiety (GAD-7)" */
-export function formatQuestionnaireName({ topic, title }: Questionnaire): string {
-  return `${topic} (${title})`;
-}
-
 /** "7 questions, about 2 minutes" */
 export function formatQuestionnaireLength({ items }: Questionnaire): string {
   const minuteCount = Math.ceil(items.length / ITEMS_PER_MINUTE);
@@ -31,11 +27,9 @@ export function describeComparison(
   { difference, change }: ScoreComparison,
   baseline: string,
 ): { title: string; detail?: string } {
-  if (difference === 0) return { title: `The same as ${baseline}` };
-  const direction = difference < 0 ? 'lower' : 'higher';
   return {
-    title: `${formatCount(Math.abs(difference), 'point')} ${direction} than ${baseline}`,
-    detail: DETAIL_BY_CHANGE[change],
+    title: formatScoreDifference(difference, baseline),
+    detail: difference === 0 ? undefined : DETAIL_BY_CHANGE[change],
   };
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Questionnaire } from '../../content/questionnaires';
 import { getResultDate, type AssessmentHistoryItem } from '../../domain/assessment-history';
@@ -11,6 +12,7 @@ import { PressableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { BandPill } from './band-pill';
 
 interface HistoryRowProps {
@@ -31,24 +33,21 @@ export function HistoryRow({ questionnaire, item }: HistoryRowProps): ReactEleme
       onPress={() => navigation.navigate('AssessmentResult', { resultId: result.id })}
     >
       <Row gap="sm">
-        <Column fill gap="xs">
-          <Row wrap gap="sm" justify="space-between">
-            <Column gap="xxs">
-              <Text variant="heading">{score}</Text>
-              <Text variant="secondary" color="textMuted">
-                {date}
+        <Row fill wrap gap="sm" justify="space-between">
+          <Column gap="xs" style={styles.text}>
+            <TitledText title={score} subtitle={date} />
+            {flag !== undefined && (
+              <Text variant="caption" color="info">
+                {flag}
               </Text>
-            </Column>
-            <BandPill questionnaire={questionnaire} band={result.band} />
-          </Row>
-          {flag !== undefined && (
-            <Text variant="caption" color="info">
-              {flag}
-            </Text>
-          )}
-        </Column>
+            )}
+          </Column>
+          <BandPill questionnaire={questionnaire} band={result.band} />
+        </Row>
         <Icon icon={ChevronRight} color="textMuted" size={20} />
       </Row>
     </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

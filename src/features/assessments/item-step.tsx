@@ -11,13 +11,19 @@ import { OptionCard } from '../../ui/option-card';
 import { StepProgress } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen/screen';
 import { useIsSheetOpen } from '../../ui/sheet/sheet-provider';
-import { Text } from '../../ui/text';
+import { Text, type TextVariant } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { PRIVACY_MESSAGE } from './assessment-text';
 
-/** A longer item at the display size would push the options off a small screen. */
-const MAX_DISPLAY_ITEM_LENGTH = 45;
+const MAX_SHORT_ITEM_LENGTH = 45;
+
+/** A smaller size for a long item or a narrow layout keeps the options in view. */
+function getItemVariant(item: string, isNarrow: boolean): TextVariant {
+  if (item.length <= MAX_SHORT_ITEM_LENGTH) return isNarrow ? 'title' : 'display';
+  return isNarrow ? 'heading' : 'title';
+}
 
 interface ItemStepProps {
   questionnaire: Questionnaire;
@@ -35,6 +41,7 @@ export function ItemStep({
 }: ItemStepProps): ReactElement {
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
+  const isNarrow = useIsNarrowLayout();
   const [itemIndex, setItemIndex] = useState(0);
   const { title, stem, items, options, selfHarmItemIndex } = questionnaire;
   const item = items[itemIndex] ?? '';
@@ -64,8 +71,14 @@ export function ItemStep({
   );
 
   return (
-    <Screen title={questionnaire.topic} exit="close" gap="xl" scrollKey={itemIndex} footer={footer}>
-      <Column>
+    <Screen
+      title={questionnaire.topic}
+      exit="close"
+      gap={isNarrow ? 'md' : 'xl'}
+      scrollKey={itemIndex}
+      footer={footer}
+    >
+      <Column gap={isNarrow ? 'sm' : 'md'}>
         <StepProgress label="Questions" value={itemIndex + 1} max={items.length} />
         <Row wrap gap="sm" justify="space-between">
           <Text variant="caption" color="textMuted">
@@ -75,8 +88,10 @@ export function ItemStep({
             {title}
           </Text>
         </Row>
-        <Text color="textMuted">{stem}</Text>
-        <Text role="heading" variant={item.length <= MAX_DISPLAY_ITEM_LENGTH ? 'display' : 'title'}>
+        <Text variant={isNarrow ? 'secondary' : 'body'} color="textMuted">
+          {stem}
+        </Text>
+        <Text role="heading" variant={getItemVariant(item, isNarrow)}>
           {item}
         </Text>
       </Column>

@@ -19,6 +19,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Divider } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { describeComparison } from './assessment-text';
 import { BandPill } from './band-pill';
 
@@ -31,22 +32,22 @@ function getComparisonIcon({ difference, change }: ScoreComparison): LucideIcon 
 interface ComparisonRowProps {
   comparison: ScoreComparison;
   baseline: string;
+  /** The row above already has the same explanation. */
+  isDetailHidden?: boolean;
 }
 
-function ComparisonRow({ comparison, baseline }: ComparisonRowProps): ReactElement {
+function ComparisonRow({ comparison, baseline, isDetailHidden }: ComparisonRowProps): ReactElement {
   const { title, detail } = describeComparison(comparison, baseline);
   const color = comparison.change === 'better' ? 'primary' : 'textMuted';
   return (
     <Row align="flex-start">
       <Icon icon={getComparisonIcon(comparison)} color={color} size={20} />
-      <Column fill gap="none">
-        <Text variant="label">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="secondary" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </Column>
+      <TitledText
+        fill
+        titleVariant="label"
+        title={title}
+        subtitle={isDetailHidden ? undefined : detail}
+      />
     </Row>
   );
 }
@@ -88,7 +89,14 @@ export function ScoreCard({ questionnaire, item }: ScoreCardProps): ReactElement
         </>
       )}
       {firstComparison && (
-        <ComparisonRow comparison={firstComparison} baseline="your first score" />
+        <ComparisonRow
+          comparison={firstComparison}
+          baseline="your first score"
+          isDetailHidden={
+            previousComparison?.difference !== 0 &&
+            firstComparison.change === previousComparison?.change
+          }
+        />
       )}
       {isEarlyRepeat && (
         <Text variant="secondary" color="textMuted">

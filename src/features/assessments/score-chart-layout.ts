@@ -1,5 +1,5 @@
 import { getResultDate } from '../../domain/assessment-history';
-import { getDayNumber } from '../../domain/dates';
+import { createChartScales, type ChartBand, type PlotArea } from '../../domain/chart-scales';
 import type { AssessmentResult } from '../../domain/records';
 
 export interface ChartPoint {
@@ -9,33 +9,20 @@ export interface ChartPoint {
   y: number;
 }
 
-interface PlotArea {
-  left: number;
-  width: number;
-  height: number;
-}
-
-/** Positions each result by its date and total. Results that share one date are centred. */
+/** Positions each result on a time axis from the earliest result to the latest. */
 export function calculateChartPoints(
   results: readonly AssessmentResult[],
-  maxScore: number,
-  { left, width, height }: PlotArea,
+  bands: readonly ChartBand[],
+  area: PlotArea,
 ): ChartPoint[] {
-  const dayNumbers = results.map((result) => getDayNumber(getResultDate(result)));
-  const firstDay = Math.min(...dayNumbers);
-  const daySpan = Math.max(...dayNumbers) - firstDay;
-  // Each total has a row of equal height and sits in its middle, so never on the edge of a band.
-  const rowHeight = height / (maxScore + 1);
+  // After travel, a later result can have an earlier date.
+  const dates = results.map(getResultDate).sort();
+  const [startDate, endDate] = [dates[0], dates.at(-1)];
+  if (!startDate || !endDate) return [];
+  const { getX, getY } = createChartScales({ startDate, endDate }, bands, area);
   return results.map((result) => {
     const date = getResultDate(result);
-    const timeFraction = daySpan === 0 ? 0.5 : (getDayNumber(date) - firstDay) / daySpan;
-    return {
-      resultId: result.id,
-      date,
-      x: left + timeFraction * width,
-      // A restored result can exceed `maxScore`.
-      y: height - (Math.min(result.total, maxScore) + 0.5) * rowHeight,
-    };
+    return { resultId: result.id, date, x: getX(date), y: getY(result.total) };
   });
 }
 

@@ -5,8 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { Questionnaire } from '../../content/questionnaires';
 import type { AssessmentHistoryItem } from '../../domain/assessment-history';
-import { getMaxScore } from '../../domain/assessment-scoring';
-import { countDaysBetween, formatDateWithYear, formatShortDate } from '../../domain/dates';
+import { formatAxisDate, isYearRequired } from '../../domain/chart-scales';
 import { useStoreState } from '../../store/store-context';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -22,12 +21,7 @@ const POINT_RADIUS = { default: 4.5, highlighted: 7.5 };
 const MAX_MARKER_COUNT = 16;
 /** Room above and below the plot for the marker of a lowest or highest total. */
 const MARKER_OVERFLOW = 8;
-const DAYS_PER_YEAR = 365;
-
-const DATE_LABELS = {
-  recent: { width: 54, format: formatShortDate },
-  withYear: { width: 84, format: formatDateWithYear },
-};
+const DATE_LABEL_WIDTH = { withoutYear: 54, withYear: 84 };
 
 const createLinePath = line<ChartPoint>(
   ({ x }) => x,
@@ -96,9 +90,8 @@ function ScoreLine({ points, width, highlightedId }: ScoreLineProps): ReactEleme
 function DateAxis({ points }: { points: ChartPoint[] }): ReactElement {
   const styles = useStyles();
   const { currentDate } = useStoreState();
-  const firstDate = points[0]?.date ?? currentDate;
-  const isRecent = countDaysBetween(firstDate, currentDate) < DAYS_PER_YEAR;
-  const { width, format } = isRecent ? DATE_LABELS.recent : DATE_LABELS.withYear;
+  const range = { startDate: points[0]?.date ?? currentDate, endDate: currentDate };
+  const width = isYearRequired(range) ? DATE_LABEL_WIDTH.withYear : DATE_LABEL_WIDTH.withoutYear;
   return (
     <View style={styles.axis}>
       {selectLabelledPoints(points, width).map(({ resultId, date, x }) => (
@@ -110,7 +103,7 @@ function DateAxis({ points }: { points: ChartPoint[] }): ReactElement {
           maxFontSizeMultiplier={1}
           style={{ position: 'absolute', left: x - width / 2, width }}
         >
-          {date === currentDate ? 'Today' : format(date)}
+          {date === currentDate ? 'Today' : formatAxisDate(date, range)}
         </Text>
       ))}
     </View>
@@ -132,8 +125,9 @@ export function ScoreChart({
 }: ScoreChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const results = history.map(({ result }) => result);
-  const points = calculateChartPoints(results, getMaxScore(questionnaire), {
+  const points = calculateChartPoints(results, questionnaire.bands, {
     left: PLOT_INSET.left,
+    top: 0,
     width: width - PLOT_INSET.left - PLOT_INSET.right,
     height: PLOT_HEIGHT,
   });

@@ -8,7 +8,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { PRIVACY_MESSAGE } from './assessment-text';
 
-const TEXT_BY_REASON = {
+export const SUPPORT_TEXT = {
   selfHarm: {
     title: 'Thank you for being honest',
     message: `Thoughts like these are heavy to carry alone. ${PRIVACY_MESSAGE} So please talk to someone today.`,
@@ -20,9 +20,9 @@ const TEXT_BY_REASON = {
   },
 };
 
-export function SupportCard({ reason }: { reason: keyof typeof TEXT_BY_REASON }): ReactElement {
+export function SupportCard({ reason }: { reason: keyof typeof SUPPORT_TEXT }): ReactElement {
   const navigation = useNavigation();
-  const { title, message } = TEXT_BY_REASON[reason];
+  const { title, message } = SUPPORT_TEXT[reason];
   return (
     <Card tint="primary">
       <Column gap="xs">

@@ -31,11 +31,14 @@ export function useExitGuard({ hasUnsavedAnswers, isSelfHarmReported }: ExitCond
     else exitScreen(data.action);
   });
 
+  const nextStep = isSelfHarmReported
+    ? 'Next you’ll see who you can talk to.'
+    : 'You can start again whenever you like.';
   return (
     blockedAction && (
       <ConfirmSheet
         title="Stop for now?"
-        message="Your answers so far won’t be saved. You can start again whenever you like."
+        message={`Your answers so far won’t be saved. ${nextStep}`}
         confirmLabel="Stop without saving"
         cancelLabel="Keep going"
         onConfirm={() => discardAnswers(blockedAction)}

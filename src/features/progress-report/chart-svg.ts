@@ -1,6 +1,11 @@
 import { line } from 'd3-shape';
 
-import { countDaysBetween, formatDateWithYear, formatShortDate } from '../../domain/dates';
+import {
+  createChartScales,
+  formatAxisDate,
+  type ChartScales,
+  type PlotArea,
+} from '../../domain/chart-scales';
 import type { ReportChart, ReportPoint } from '../../domain/progress-report-model';
 import { markup, type Markup } from './markup';
 
@@ -20,33 +25,16 @@ const BAND_GAP = 2;
 const CHARACTER_WIDTH_RATIO = 0.54;
 /** Above this many points, the markers shrink so that they do not merge. */
 const MAX_SPARSE_POINT_COUNT = 20;
-const DAYS_PER_YEAR = 365;
 
-interface ChartScales {
-  left: number;
-  right: number;
-  getX: (date: string) => number;
-  getY: (value: number) => number;
-}
-
-function createScales({ bands, range }: ReportChart, style: ChartStyle): ChartScales {
+/** Leaves room for the band labels on the left and for the dates below. */
+function getPlotArea({ bands }: ReportChart, style: ChartStyle): PlotArea {
   const labelLength = Math.max(...bands.map(({ label }) => label.length));
   const left = 2 * PLOT_PADDING + labelLength * style.fontSize * CHARACTER_WIDTH_RATIO;
-  const right = style.width - PLOT_PADDING;
-  const plotHeight = style.height - 1.8 * style.fontSize;
-  // Half a unit at each end centres an integer value in its share of the band.
-  const min = Math.min(...bands.map((band) => band.min)) - 0.5;
-  const max = Math.max(...bands.map((band) => band.max)) + 0.5;
-  const dayCount = countDaysBetween(range.startDate, range.endDate);
   return {
     left,
-    right,
-    getX(date) {
-      if (dayCount === 0) return right;
-      return left + ((right - left) * countDaysBetween(range.startDate, date)) / dayCount;
-    },
-    // A restored total can be above the highest band.
-    getY: (value) => BAND_GAP + (plotHeight * (max - Math.min(value, max))) / (max - min),
+    top: BAND_GAP,
+    width: style.width - PLOT_PADDING - left,
+    height: style.height - 1.8 * style.fontSize,
   };
 }
 
@@ -60,13 +48,13 @@ function renderBands({ bands }: ReportChart, { getY }: ChartScales, style: Chart
   });
 }
 
-function renderDates({ range }: ReportChart, scales: ChartScales, style: ChartStyle): Markup {
-  const dayCount = countDaysBetween(range.startDate, range.endDate);
-  const formatDate = dayCount < DAYS_PER_YEAR ? formatShortDate : formatDateWithYear;
+function renderDates({ range }: ReportChart, { getX }: ChartScales, style: ChartStyle): Markup[] {
   const y = style.height - 0.3 * style.fontSize;
-  return markup`
-    <text x="${scales.left}" y="${y}">${dayCount > 0 ? formatDate(range.startDate) : ''}</text>
-    <text x="${scales.right}" y="${y}" text-anchor="end">${formatDate(range.endDate)}</text>`;
+  const renderDate = (date: string, anchor: string): Markup =>
+    markup`<text x="${getX(date)}" y="${y}" text-anchor="${anchor}">${formatAxisDate(date, range)}</text>`;
+  return range.startDate === range.endDate
+    ? [renderDate(range.endDate, 'middle')]
+    : [renderDate(range.startDate, 'start'), renderDate(range.endDate, 'end')];
 }
 
 function renderLines({ lines }: ReportChart, { getX, getY }: ChartScales, color: string): Markup {
@@ -88,7 +76,7 @@ function renderLines({ lines }: ReportChart, { getX, getY }: ChartScales, color:
 
 /** The preview and the PDF draw this same SVG, each in its own `style`. */
 export function renderChartSvg(chart: ReportChart, style: ChartStyle): Markup {
-  const scales = createScales(chart, style);
+  const scales = createChartScales(chart.range, chart.bands, getPlotArea(chart, style));
   return markup`<svg viewBox="0 0 ${style.width} ${style.height}">
     <g font-family="${style.fontFamily}" font-size="${style.fontSize}" fill="${style.labelColor}">
       ${renderBands(chart, scales, style)}

@@ -27,14 +27,18 @@ const PERIOD_CHOICES: { period: ReportPeriod; label: string }[] = [
 const SUMMARY_CHOICES: PartChoice[] = [
   { part: 'name', label: 'My name' },
   { part: 'scores', label: 'Scores', description: 'Totals and charts' },
-  { part: 'mood', label: 'Daily mood', description: 'Ratings and common feelings' },
+  { part: 'mood', label: 'Daily mood', description: 'Ratings, and the feelings you picked most' },
   { part: 'sessions', label: 'Sessions' },
-  { part: 'challenges', label: 'Challenges' },
+  { part: 'challenges', label: 'Challenges', description: 'Their titles and days ticked' },
   { part: 'practice', label: 'Skills and exercises' },
 ];
 
 const PERSONAL_CHOICES: PartChoice[] = [
-  { part: 'answers', label: 'Answers', description: 'Each question behind your latest scores' },
+  {
+    part: 'answers',
+    label: 'Answers',
+    description: 'Each of your latest answers, including any about self-harm',
+  },
   {
     part: 'lapses',
     label: 'Days and lapses',

@@ -7,6 +7,7 @@ import { Divider } from '../../ui/list';
 import { useContentStyle } from '../../ui/screen/content-style';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
+import { TitledText } from '../../ui/titled-text';
 import { radius, spacing } from '../../ui/tokens';
 import { PreviewChart } from './preview-chart';
 
@@ -17,14 +18,7 @@ function SectionTop({ section }: { section: ReportSection }): ReactElement {
   const styles = useStyles();
   return (
     <Column style={[styles.cell, styles.top]}>
-      <Column gap="xxs">
-        <Text role="heading" variant="heading">
-          {section.title}
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {section.summary}
-        </Text>
-      </Column>
+      <TitledText isHeading title={section.title} subtitle={section.summary} />
       {section.chart && <PreviewChart chart={section.chart} />}
     </Column>
   );

@@ -1,17 +1,13 @@
 import { createOnboardedStore } from '../../../test/rules/create-onboarded-store';
 import { getRuleErrorCode } from '../../../test/rules/get-rule-error-code';
+import { buildAnswers } from '../../../test/seed-assessments';
 import { getQuestionnaire, questionnaires } from '../../content/questionnaires';
 import { findDueQuestionnaire } from '../../domain/assessment-history';
 import { getMaxScore, hasSelfHarmAnswer } from '../../domain/assessment-scoring';
 import { dismissAssessmentOffer, saveAssessmentResult } from './assessments';
 
 function buildInput(questionnaireId: string, total: number) {
-  const { items, options } = getQuestionnaire(questionnaireId);
-  const maxValue = options.length - 1;
-  const answers = items.map((_, index) =>
-    Math.max(0, Math.min(maxValue, total - index * maxValue)),
-  );
-  return { id: 'result', questionnaireId, answers };
+  return { id: 'result', questionnaireId, answers: buildAnswers(questionnaireId, total) };
 }
 
 describe.each([
