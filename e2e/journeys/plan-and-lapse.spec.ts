@@ -22,7 +22,7 @@ test('a new count keeps the earlier days in the total', async ({ page }) => {
   await openApp(page, { profile: { recoveryStartDate: '2026-11-28' } });
   await pressButton(page, '47 days in recovery');
   await pressButton(page, /^I’ve had a lapse/);
-  await pressButton(page, 'I’m safe for now');
+  await pressButton(page, 'I’m safe');
   await pressButton(page, 'Next');
   await pressControl(page, 'radio', /^Start a new count/);
   await pressButton(page, 'Save');

@@ -3,6 +3,8 @@ import { addDays, getDayNumber } from './dates';
 import type { Profile, RecoveryPeriod } from './records';
 import { assertNotInFuture } from './rule-error';
 
+export type Lapse = NonNullable<Profile['lapses']>[number];
+
 export interface LapseInput {
   id: string;
   choice: 'keep_date' | 'start_new_count';
@@ -75,4 +77,28 @@ export function applyLapse(profile: Profile, input: LapseInput, currentDate: str
   const lapse = storedLapse ?? { id: input.id, date: input.date ?? currentDate };
   const updated = storedLapse ? profile : { ...profile, lapses: [...lapses, lapse] };
   return input.choice === 'start_new_count' ? startNewCount(updated, lapse.date) : updated;
+}
+
+/** Joins the period that ended on `date` to the next, unless the user left a gap between them. */
+function joinPeriodsAt(profile: Profile, date: string): Profile {
+  const periods = getEndedPeriods(profile);
+  const index = periods.findLastIndex(({ endDate }) => endDate === date);
+  const period = periods[index];
+  const nextPeriod = periods[index + 1];
+  const nextStartDate = nextPeriod?.startDate ?? profile.recoveryStartDate;
+  if (!period || !nextStartDate || nextStartDate > date) return profile;
+  const startDate = period.startDate < nextStartDate ? period.startDate : nextStartDate;
+  return nextPeriod
+    ? { ...profile, recoveryPeriods: periods.toSpliced(index, 2, { ...nextPeriod, startDate }) }
+    : { ...profile, recoveryStartDate: startDate, recoveryPeriods: periods.slice(0, index) };
+}
+
+/** Also undoes a new count that started with the lapse, unless another lapse has the same date. */
+export function removeLapse(profile: Profile, id: string): Profile {
+  const lapse = profile.lapses?.find((candidate) => candidate.id === id);
+  if (!lapse) return profile;
+  const lapses = profile.lapses?.filter((candidate) => candidate !== lapse);
+  const updated = { ...profile, lapses };
+  const hasOtherLapseOnDate = lapses?.some(({ date }) => date === lapse.date);
+  return hasOtherLapseOnDate ? updated : joinPeriodsAt(updated, lapse.date);
 }

@@ -33,7 +33,7 @@ async function openLapse(options?) {
 
 async function openCountChoice(options?) {
   const services = await openLapse(options);
-  await pressButton('I’m safe for now');
+  await pressButton('I’m safe');
   await pressButton('Next');
   return services;
 }
@@ -52,19 +52,27 @@ describe('safety check', () => {
   });
 
   test.each([
-    ['overdose', /Blue or grey lips/],
+    ['the signs of an overdose', 'Blue or grey lips'],
+    ['the steps for an overdose', 'Give naloxone if there is any.'],
+    ['the limits of naloxone', safetyFacts.overdose.note],
     ['suicidal thoughts', safetyFacts.suicidalThoughts.text],
     ['tolerance', safetyFacts.tolerance.text],
-    ['withdrawal', /Severe shaking/],
-  ])('covers %s', async (_, text) => {
+    ['the signs of withdrawal', 'Severe shaking'],
+    ['the danger of stopping suddenly', safetyFacts.withdrawal.note],
+  ])('shows %s without a further press', async (_, text) => {
     await openLapse();
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  test('expands the steps for an overdose', async () => {
+  test('opens Crisis for a user who is not safe', async () => {
     await openLapse();
-    await pressButton('What to do, Signs of an overdose');
-    expect(screen.getByText('Give naloxone if there is any.')).toBeOnTheScreen();
+    await pressButton('I need help');
+    expect(screen.getByRole('heading', { name: 'Get help now' })).toBeOnTheScreen();
+  });
+
+  test('qualifies the emergency number of an unlisted region', async () => {
+    await openLapse({ regionCode: 'BR' });
+    expect(screen.getByText(/call your local emergency number/)).toBeOnTheScreen();
   });
 
   test('calls the emergency number of the chosen region', async () => {
@@ -82,7 +90,7 @@ describe('safety check', () => {
 
 test('mentions no day count while the counter is hidden', async () => {
   await openLapse({ seed: (store) => updateProfile(store, { isCounterHidden: true }) });
-  await pressButton('I’m safe for now');
+  await pressButton('I’m safe');
   expect(screen.getByText(/^Every step you have taken still counts/)).toBeOnTheScreen();
 });
 
@@ -199,6 +207,11 @@ describe('recovery periods', () => {
     return services;
   }
 
+  async function selectLapseForRemoval(dateLabel) {
+    await pressButton('Saved a lapse by mistake?');
+    await pressButton(`Remove the lapse on ${dateLabel}`);
+  }
+
   test('adds earlier periods to the total', async () => {
     await openPeriods(['2027-01-04']);
     expect(screen.getByText('47 days in total')).toBeOnTheScreen();
@@ -213,6 +226,29 @@ describe('recovery periods', () => {
     await openPeriods([1, 2, 3, 4, 5, 6].map((day) => `2027-01-0${day}`));
     await pressButton('Show more');
     expect(screen.getByText('28 Nov 2026 to 1 Jan 2027')).toBeOnTheScreen();
+  });
+
+  test('restores the count when a lapse is removed', async () => {
+    await openPeriods(['2027-01-04']);
+    await selectLapseForRemoval('4 Jan 2027');
+    await pressButton('Remove it');
+    expect(screen.getByRole('button', { name: 'Start date, 28 Nov 2026' })).toBeOnTheScreen();
+  });
+
+  test('says what happens to the count before removing a lapse', async () => {
+    await openPeriods(['2027-01-04']);
+    await selectLapseForRemoval('4 Jan 2027');
+    expect(screen.getByText(/Your count will run from 28 Nov 2026 again/)).toBeOnTheScreen();
+  });
+
+  test('removes the lapse on Retry after a failed write', async () => {
+    const services = await openPeriods(['2027-01-04']);
+    await selectLapseForRemoval('4 Jan 2027');
+    services.storage.failWrites();
+    await pressButton('Remove it');
+    services.storage.restoreWrites();
+    await pressButton('Retry');
+    expect(readStoredState(services).profile.lapses).toEqual([]);
   });
 
   test('opens the start date form', async () => {

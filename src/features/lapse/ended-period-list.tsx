@@ -1,41 +1,31 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatDateWithYear } from '../../domain/dates';
 import type { RecoveryPeriod } from '../../domain/records';
 import { countPeriodDays } from '../../domain/recovery';
 import { formatCount } from '../../domain/text';
-import { TextButton } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
-import { Divider } from '../../ui/list';
 import { SectionHeader } from '../../ui/section-header';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
+import { PagedCard } from './paged-card';
 
-const PAGE_SIZE = 5;
+function renderPeriod(period: RecoveryPeriod): ReactElement {
+  return (
+    <View accessible>
+      <TitledText
+        title={formatCount(countPeriodDays(period), 'day')}
+        subtitle={`${formatDateWithYear(period.startDate)} to ${formatDateWithYear(period.endDate)}`}
+      />
+    </View>
+  );
+}
 
-/** Shows `periods`, which are oldest first, from the newest and a page at a time. */
+/** `periods` is oldest first. */
 export function EndedPeriodList({ periods }: { periods: RecoveryPeriod[] }): ReactElement {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const visiblePeriods = periods.slice(-visibleCount).reverse();
   return (
     <>
       <SectionHeader title="Earlier counts" detail="Yours to keep" />
-      <Card>
-        {visiblePeriods.map((period, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <Column accessible gap="xxs">
-              <Text variant="heading">{formatCount(countPeriodDays(period), 'day')}</Text>
-              <Text variant="secondary" color="textMuted">
-                {formatDateWithYear(period.startDate)} to {formatDateWithYear(period.endDate)}
-              </Text>
-            </Column>
-          </Fragment>
-        ))}
-        {periods.length > visibleCount && (
-          <TextButton label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-        )}
-      </Card>
+      <PagedCard items={periods} renderItem={renderPeriod} />
     </>
   );
 }

@@ -10,12 +10,11 @@ import { formatDateWithYear } from '../../domain/dates';
 import { useStoreState } from '../../store/store-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
 import { LinkCard } from '../../ui/link-card';
 import { Notice } from '../../ui/notice';
 import { PictureScreen } from '../../ui/screen/picture-screen';
 import { useCloseScreen } from '../../ui/screen/use-close-screen';
-import { Text } from '../../ui/text';
+import { TitledText } from '../../ui/titled-text';
 import { PlanContactRow } from '../safety-plan/plan-contact-row';
 import { SafetyPlanLink } from '../safety-plan/safety-plan-link';
 import { useProfile } from '../shared/use-profile';
@@ -47,14 +46,11 @@ function TellSomeoneCard(): ReactElement {
   }
   return (
     <Card gap="sm">
-      <Column gap="xxs">
-        <Text role="heading" variant="heading">
-          Tell one person
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          You could say, “I’ve had a lapse. Can we talk?”
-        </Text>
-      </Column>
+      <TitledText
+        isHeading
+        title="Tell one person"
+        subtitle="You could say, “I’ve had a lapse. Can we talk?”"
+      />
       {contacts.map((contact) => (
         <PlanContactRow key={contact.id} contact={contact} />
       ))}

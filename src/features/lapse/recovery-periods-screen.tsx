@@ -18,6 +18,7 @@ import { useProfile } from '../shared/use-profile';
 import { useSaveHandler } from '../shared/use-save-handler';
 import { EndedPeriodList } from './ended-period-list';
 import { LapseLink } from './lapse-link';
+import { LapseList } from './lapse-list';
 
 function CurrentCount({ dayCount }: { dayCount: number }): ReactElement {
   const isFirstDay = dayCount === 0;
@@ -37,7 +38,7 @@ export function RecoveryPeriodsScreen({
   const store = useStore();
   const { currentDate } = useStoreState();
   const profile = useProfile();
-  const startDate = profile.recoveryStartDate;
+  const { recoveryStartDate: startDate, lapses = [] } = profile;
   const endedPeriods = getEndedPeriods(profile);
   const hasEndedPeriods = endedPeriods.length > 0;
   const setCounterVisible = useSaveHandler((isVisible: boolean) =>
@@ -96,6 +97,7 @@ export function RecoveryPeriodsScreen({
       )}
       <LapseLink />
       {hasEndedPeriods && <EndedPeriodList periods={endedPeriods} />}
+      {lapses.length > 0 && <LapseList lapses={lapses} />}
     </PictureScreen>
   );
 }

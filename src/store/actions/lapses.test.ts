@@ -1,6 +1,8 @@
 import { createOnboardedStore, openAppAt } from '../../../test/rules/create-onboarded-store';
 import { getRuleErrorCode } from '../../../test/rules/get-rule-error-code';
-import { recordLapse } from './lapses';
+import { getPendingCelebration } from '../../domain/milestones';
+import { deleteLapse, recordLapse } from './lapses';
+import { updateProfile } from './profile';
 
 test.each([
   ['keep_date', '2027-01-01', '2027-01-01', undefined],
@@ -46,4 +48,75 @@ test('rejects a lapse dated after today', () => {
   const store = createOnboardedStore();
   const input = { id: 'lapse', choice: 'keep_date', date: '2027-01-15' } as const;
   expect(getRuleErrorCode(() => recordLapse(store, input))).toBe('future_date');
+});
+
+describe('deleteLapse', () => {
+  /** Starts a new count on each of `dates`. The ID of a lapse is its index, as a string. */
+  function createStoreWithLapses(dates: string[]) {
+    const store = createOnboardedStore({ profile: { recoveryStartDate: '2026-12-01' } });
+    dates.forEach((date, index) =>
+      recordLapse(store, { id: String(index), date, choice: 'start_new_count' }),
+    );
+    return store;
+  }
+
+  test('removes only that lapse', () => {
+    const store = createStoreWithLapses(['2027-01-04', '2027-01-10']);
+    deleteLapse(store, '0');
+    expect(store.state.profile.lapses).toEqual([{ id: '1', date: '2027-01-10' }]);
+  });
+
+  test('restores the count that the latest lapse ended', () => {
+    const store = createStoreWithLapses(['2027-01-04']);
+    deleteLapse(store, '0');
+    expect(store.state.profile).toMatchObject({
+      recoveryStartDate: '2026-12-01',
+      recoveryPeriods: [],
+    });
+  });
+
+  test('joins the periods on both sides of an earlier lapse', () => {
+    const store = createStoreWithLapses(['2027-01-04', '2027-01-10']);
+    deleteLapse(store, '0');
+    expect(store.state.profile).toMatchObject({
+      recoveryStartDate: '2027-01-10',
+      recoveryPeriods: [{ startDate: '2026-12-01', endDate: '2027-01-10' }],
+    });
+  });
+
+  test('keeps the new count while another lapse has the same date', () => {
+    const store = createStoreWithLapses(['2027-01-04', '2027-01-04']);
+    deleteLapse(store, '1');
+    expect(store.state.profile.recoveryStartDate).toBe('2027-01-04');
+  });
+
+  test.each(['2026-11-01', '2027-01-08', undefined])(
+    'keeps a start date that the user changed to %s',
+    (recoveryStartDate) => {
+      const store = createStoreWithLapses(['2027-01-04']);
+      updateProfile(store, { recoveryStartDate });
+      deleteLapse(store, '0');
+      expect(store.state.profile.recoveryStartDate).toBe(recoveryStartDate);
+    },
+  );
+
+  test('earns the days milestones of the restored count', () => {
+    const store = createStoreWithLapses(['2027-01-14']);
+    deleteLapse(store, '0');
+    expect(store.state.milestones.map(({ threshold }) => threshold)).toEqual([1, 7, 30]);
+  });
+
+  test('does not celebrate those milestones again', () => {
+    const store = createStoreWithLapses(['2027-01-14']);
+    deleteLapse(store, '0');
+    expect(getPendingCelebration(store.state, '2027-01-14')).toEqual([]);
+  });
+
+  test('changes nothing when it is repeated', () => {
+    const store = createStoreWithLapses(['2027-01-04', '2027-01-10']);
+    deleteLapse(store, '1');
+    const { profile } = store.state;
+    deleteLapse(store, '1');
+    expect(store.state.profile).toEqual(profile);
+  });
 });
