@@ -2,7 +2,8 @@ import { savePersonalValues } from '../../src/store/actions/personal-values';
 import { defineScene } from '../support/define-scene';
 import { openTab, pressButton } from '../support/user-actions';
 
-const seedValues = (store) => savePersonalValues(store, ['Family', 'Health', 'Honesty']);
+const seedValues = (store) =>
+  savePersonalValues(store, ['Family', 'Health', 'Honesty', 'Self-respect', 'Independence']);
 
 /** Starts a skill from Tools, and presses "Next step" `skipCount` times. */
 async function startSkill(page, name, skipCount = 0) {

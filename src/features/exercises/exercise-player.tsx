@@ -1,5 +1,6 @@
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { audioSources } from '../../content/audio-sources';
@@ -33,7 +34,9 @@ interface ExercisePlayerProps {
 export function ExercisePlayer({ exercise, onRestart }: ExercisePlayerProps): ReactElement {
   const { AudioPlayer } = useServices();
   const closeScreen = useCloseScreen();
-  const pictureFraction = usePictureFraction(PANEL_HEIGHT + useSafeAreaInsets().bottom);
+  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const pictureFraction = usePictureFraction(PANEL_HEIGHT * Math.max(1, fontScale) + insets.bottom);
   const { logStatus, logListen, retrySave } = useListenLog(exercise.id);
   const playback = usePlayback(exercise.durationSec, logListen);
   const [isScriptOpen, setIsScriptOpen] = useState(false);

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { BREATHING_SKILL_ID, type Skill } from '../../content/skills';
+import { BREATHING_SKILL_ID, URGE_SKILL_ID, type Skill } from '../../content/skills';
 import { formatDuration } from '../../domain/dates';
 import { Text } from '../../ui/text';
 import { CountdownRing } from './countdown-ring';
@@ -18,7 +18,8 @@ import type { SkillTimerControls } from './use-skill-timer';
 
 const MIN_DIAMETER = 200;
 const MAX_DIAMETER = 320;
-const WINDOW_HEIGHT_FRACTION = 0.35;
+/** The urge skill leaves space for the personal values. */
+const WINDOW_HEIGHT_FRACTIONS = { default: 0.35, urge: 0.27 };
 const HALO_FRACTION = 0.9;
 const SCALE_BY_DIRECTION = { in: 1, out: 0.76 };
 
@@ -34,7 +35,8 @@ function getCaption({ skill, timer }: BreathingCircleProps): string | undefined 
 
 export function BreathingCircle({ skill, timer }: BreathingCircleProps): ReactElement {
   const { breathPhase, isRunning, remainingMs } = timer;
-  const preferredDiameter = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const heightFraction = WINDOW_HEIGHT_FRACTIONS[skill.id === URGE_SKILL_ID ? 'urge' : 'default'];
+  const preferredDiameter = useWindowDimensions().height * heightFraction;
   const diameter = Math.min(MAX_DIAMETER, Math.max(MIN_DIAMETER, preferredDiameter));
   const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(SCALE_BY_DIRECTION[isMotionReduced ? 'in' : 'out']);

@@ -15,7 +15,6 @@ import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { HaloCircle } from './halo-circle';
 import { SkillFrame } from './skill-frame';
 import { SKILL_ICONS } from './skill-icons';
-import { SkillSupport } from './skill-support';
 import { UrgeOptions } from './urge-options';
 
 const URGE_ENDING = {
@@ -62,11 +61,11 @@ export function SkillEnding({ skill, isLogged, onRestart }: SkillEndingProps): R
   );
 
   return (
-    <SkillFrame title={skill.title} footer={footer}>
+    <SkillFrame skill={skill} footer={footer}>
       <Column gap="xl" justify="center" style={styles.stage}>
         {/* In a narrow layout, the emblem would push the urge options out of view. */}
         {!(isUrgeSkill && isNarrow) && (
-          <SkillEmblem skill={skill} diameter={isUrgeSkill || isNarrow ? 112 : 220} />
+          <SkillEmblem skill={skill} diameter={isUrgeSkill || isNarrow ? 96 : 220} />
         )}
         <Column gap="sm">
           <Text role="heading" variant="display" align="center">
@@ -81,7 +80,6 @@ export function SkillEnding({ skill, isLogged, onRestart }: SkillEndingProps): R
           </Column>
         )}
       </Column>
-      <SkillSupport skillId={skill.id} />
     </SkillFrame>
   );
 }

@@ -2,10 +2,13 @@ import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import type { Skill } from '../../content/skills';
 import { ScreenFrame } from '../../ui/screen/screen-frame';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { ScrollContent } from '../../ui/screen/scroll-content';
 import { useColors } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
+import { PersonalValues, WithdrawalLink } from './skill-support';
 
 function GradientBackdrop(): ReactElement {
   const colors = useColors();
@@ -26,19 +29,32 @@ function GradientBackdrop(): ReactElement {
 }
 
 interface SkillFrameProps {
-  title: string;
+  skill: Skill;
   footer: ReactNode;
   /** A new value scrolls back to the top. */
   scrollKey?: number;
   children: ReactNode;
 }
 
-export function SkillFrame({ title, footer, scrollKey, children }: SkillFrameProps): ReactElement {
+export function SkillFrame({ skill, footer, scrollKey, children }: SkillFrameProps): ReactElement {
+  // The link stays in view, except in a narrow layout, where it would cover the instruction.
+  const isNarrow = useIsNarrowLayout();
+  const withdrawalLink = <WithdrawalLink skillId={skill.id} />;
   return (
-    <ScreenFrame backdrop={<GradientBackdrop />} footer={footer}>
-      <ScreenHeader title={title} exit="close" />
+    <ScreenFrame
+      backdrop={<GradientBackdrop />}
+      footer={
+        <>
+          {!isNarrow && withdrawalLink}
+          {footer}
+        </>
+      }
+    >
+      <ScreenHeader title={skill.title} exit="close" />
       <ScrollContent key={scrollKey} gap="lg">
         {children}
+        <PersonalValues skillId={skill.id} />
+        {isNarrow && withdrawalLink}
       </ScrollContent>
     </ScreenFrame>
   );

@@ -17,7 +17,6 @@ import { useBackButton } from '../../ui/use-back-button';
 import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { BreathingCircle } from './breathing-circle';
 import { SkillFrame } from './skill-frame';
-import { SkillSupport } from './skill-support';
 import { useSkillTimer, type SkillTimerControls } from './use-skill-timer';
 
 /** Has no label in a narrow layout, where two rows of buttons would cover the instruction. */
@@ -63,7 +62,7 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
 
   return (
     <SkillFrame
-      title={skill.title}
+      skill={skill}
       scrollKey={isNarrow ? stepIndex : undefined}
       footer={
         <ButtonRow>
@@ -86,7 +85,6 @@ export function SkillRun({ skill, onFinish }: SkillRunProps): ReactElement {
           <Text align="center">{instruction}</Text>
         </Column>
       </Column>
-      <SkillSupport skillId={skill.id} />
     </SkillFrame>
   );
 }

@@ -9,9 +9,10 @@ import { Column, Row } from '../../ui/layout';
 import { Pill } from '../../ui/pill';
 import { Text } from '../../ui/text';
 
-function PersonalValues(): ReactElement | null {
+/** Renders nothing except in the urge skill. */
+export function PersonalValues({ skillId }: { skillId: string }): ReactElement | null {
   const { personalValues } = useStoreState();
-  if (personalValues.length === 0) return null;
+  if (skillId !== URGE_SKILL_ID || personalValues.length === 0) return null;
   return (
     <Column gap="sm">
       <Text variant="caption" color="textMuted" align="center">
@@ -27,18 +28,15 @@ function PersonalValues(): ReactElement | null {
 }
 
 /** Withdrawal can be mistaken for an urge or for panic, so those two skills link to its signs. */
-export function SkillSupport({ skillId }: { skillId: string }): ReactElement | null {
+export function WithdrawalLink({ skillId }: { skillId: string }): ReactElement | null {
   const navigation = useNavigation();
   if (skillId !== URGE_SKILL_ID && skillId !== BREATHING_SKILL_ID) return null;
   return (
-    <Column gap="sm" align="center">
-      {skillId === URGE_SKILL_ID && <PersonalValues />}
-      <TextButton
-        label="Shaky or ill? Signs of withdrawal"
-        color="textMuted"
-        isUnderlined
-        onPress={() => navigation.navigate('Crisis', { section: 'withdrawal' })}
-      />
-    </Column>
+    <TextButton
+      label="Shaky or ill? Signs of withdrawal"
+      color="textMuted"
+      isUnderlined
+      onPress={() => navigation.navigate('Crisis', { section: 'withdrawal' })}
+    />
   );
 }
