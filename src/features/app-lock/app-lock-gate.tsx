@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { useStoreState } from '../../store/store-context';
 import { createThemedStyles } from '../../ui/theme';
+import { AnnouncementsMutedContext } from '../../ui/use-announcement';
 import { useBackButton } from '../../ui/use-back-button';
 import { AppLockContext } from './app-lock-context';
 import { useLockState } from './use-lock-state';
@@ -45,7 +46,7 @@ export function AppLockGate({ lockScreen, children }: AppLockGateProps): ReactEl
           collapsable={false}
           style={[styles.content, isHidden && styles.hidden]}
         >
-          {children}
+          <AnnouncementsMutedContext value={isHidden}>{children}</AnnouncementsMutedContext>
         </View>
         {lockState.isLocked && (
           <View
