@@ -28,3 +28,5 @@ defineScene('today-longest-text', {
 });
 
 defineScene('today-sample', { query: 'fixture=sample', expectedText: 'Making room for anxiety' });
+
+defineScene('today-night-quote', { now: '2027-01-14T03:05', expectedText: 'Hello' });

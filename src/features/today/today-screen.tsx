@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { URGE_SKILL_ID } from '../../content/skills';
-import { formatLongDate } from '../../domain/dates';
+import { formatLongDate, formatShortDate, formatWeekday } from '../../domain/dates';
 import { countRecoveryDays } from '../../domain/recovery';
 import { useStoreState } from '../../store/store-context';
 import { Button } from '../../ui/button';
@@ -16,6 +16,7 @@ import { useContentStyle } from '../../ui/screen/content-style';
 import { HeroScreen } from '../../ui/screen/hero-screen';
 import { Text } from '../../ui/text';
 import { useActiveColorScheme } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/use-is-narrow-layout';
 import { AssessmentOffer } from '../assessments/assessment-offer';
 import { UnreadableDataNotice } from '../backup/unreadable-data-notice';
 import { CarryOverOffer } from '../challenges/carry-over-offer';
@@ -29,9 +30,16 @@ import { RecoveryCounter } from './recovery-counter';
 import { formatGreeting, getTodayIllustration, useTimeOfDay } from './time-of-day';
 import { TodayHero } from './today-hero';
 
+/** The date wraps beside the header's buttons, so the day and the month stay on one line. */
+function formatHeaderDate(date: string, isNarrow: boolean): string {
+  if (isNarrow) return `${formatWeekday(date)}\n${formatShortDate(date)}`;
+  return formatLongDate(date).replace(/(\d) /, '$1\u00A0');
+}
+
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
+  const isNarrow = useIsNarrowLayout();
   const profile = useProfile();
   const { currentDate } = useStoreState();
   const quote = useDailyQuote();
@@ -42,7 +50,7 @@ export function TodayScreen(): ReactElement {
   return (
     <HeroScreen
       heroScheme={illustrations[illustration].scheme}
-      title={formatLongDate(currentDate)}
+      title={formatHeaderDate(currentDate, isNarrow)}
       titleVariant="label"
       exit="none"
       actions={
