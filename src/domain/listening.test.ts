@@ -117,3 +117,9 @@ test('equals the number of distinct seconds played, for any sequence of seeks', 
   });
   fc.assert(property, { seed: 80 });
 });
+
+test('counts background playback that follows a late event with an old position', () => {
+  const playingListen = recordPlayingChange(createListen(300), true, 0);
+  const lateListen = recordProgress(playingListen, 0.5, 300_000);
+  expect(countPlayedSeconds(recordProgress(lateListen, 300, 300_000))).toBe(300);
+});

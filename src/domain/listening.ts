@@ -16,7 +16,7 @@ export interface Listen {
   playedRanges: PositionRange[];
   /** The clock time of the last event, or `undefined` while paused. */
   playingSinceMs: number | undefined;
-  /** Playing time between the last known position and the last play or pause event. */
+  /** Playing time up to the last event that no reported position accounts for. */
   unreportedSec: number;
 }
 
@@ -74,12 +74,19 @@ export function recordSeek(listen: Listen, positionSec: number, nowMs: number): 
 export function recordProgress(listen: Listen, positionSec: number, nowMs: number): Listen {
   const movedListen = recordSeek(listen, positionSec, nowMs);
   const startSec = listen.positionSec;
-  const isTick = movedListen.positionSec - startSec <= MAX_TICK_SEC;
-  const endSec = isTick
-    ? movedListen.positionSec
-    : Math.min(movedListen.positionSec, startSec + getUnreportedSec(listen, nowMs));
-  if (endSec <= startSec) return movedListen;
-  return { ...movedListen, playedRanges: addRange(listen.playedRanges, { startSec, endSec }) };
+  const advanceSec = movedListen.positionSec - startSec;
+  if (advanceSec < 0) return movedListen;
+  const elapsedSec = getUnreportedSec(listen, nowMs);
+  const endSec =
+    advanceSec <= Math.max(MAX_TICK_SEC, elapsedSec)
+      ? movedListen.positionSec
+      : startSec + elapsedSec;
+  return {
+    ...movedListen,
+    playedRanges: addRange(listen.playedRanges, { startSec, endSec }),
+    // An event can arrive late with an old position. The next event accounts for the remaining time.
+    unreportedSec: Math.max(0, elapsedSec - advanceSec),
+  };
 }
 
 export function countPlayedSeconds({ playedRanges }: Listen): number {
