@@ -1,14 +1,13 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colorsByScheme, type ColorScheme, type Colors } from './tokens';
 
-/** Overrides the system scheme for a subtree, such as text on a dark picture. */
-export const ColorSchemeOverride = createContext<ColorScheme | undefined>(undefined);
+/** `App` provides the system's scheme. A subtree may override it, such as text on a dark picture. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useActiveColorScheme(): ColorScheme {
-  const systemScheme = useColorScheme();
-  return use(ColorSchemeOverride) ?? (systemScheme === 'dark' ? 'dark' : 'light');
+  return use(ColorSchemeContext);
 }
 
 export function useColors(): Colors {

@@ -4,7 +4,7 @@ import { getSkill } from '../../content/skills';
 import { useServices } from '../../services/services-context';
 import { logPractice } from '../../store/actions/practice';
 import { useStore } from '../../store/store-context';
-import { ColorSchemeOverride } from '../../ui/theme';
+import { ColorSchemeContext } from '../../ui/theme';
 import type { StackScreenProps } from '../shared/routes';
 import { useSaveHandler } from '../shared/use-save-handler';
 import { SkillEnding } from './skill-ending';
@@ -30,7 +30,7 @@ export function SkillScreen({ route }: StackScreenProps<'Skill'>): ReactElement 
   }
 
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       {finishedRunId === undefined ? (
         <SkillRun skill={skill} onFinish={finishRun} />
       ) : (
@@ -40,6 +40,6 @@ export function SkillScreen({ route }: StackScreenProps<'Skill'>): ReactElement 
           onRestart={() => setFinishedRunId(undefined)}
         />
       )}
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }

@@ -6,7 +6,7 @@ import { illustrations } from '../../ui/illustration-sources';
 import { Column } from '../../ui/layout';
 import { useGutterStyle } from '../../ui/screen/content-style';
 import { HeaderHeightContext } from '../../ui/screen/hero-screen';
-import { ColorSchemeOverride } from '../../ui/theme';
+import { ColorSchemeContext } from '../../ui/theme';
 import type { TodayIllustration } from './time-of-day';
 
 /** The top edge of each picture. It continues the sky when long text makes the hero taller. */
@@ -50,11 +50,11 @@ export function TodayHero({ illustration, children }: TodayHeroProps): ReactElem
     <View style={[styles.hero, heroStyle]}>
       <Illustration name={illustration} style={[styles.picture, { width: pictureWidth }]} />
       <View style={gutterStyle}>
-        <ColorSchemeOverride value={illustrations[illustration].scheme}>
+        <ColorSchemeContext value={illustrations[illustration].scheme}>
           <Column gap="xxs" style={textStyle}>
             {children}
           </Column>
-        </ColorSchemeOverride>
+        </ColorSchemeContext>
       </View>
     </View>
   );
