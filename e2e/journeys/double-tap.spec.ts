@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from '../support/open-app';
-import { enterText, pressButton } from '../support/user-actions';
+import { enterText, openTab, pressButton, pressControl } from '../support/user-actions';
 
 /** Taps the same position twice. The clock is paused so that a slow machine keeps the interval. */
 async function doubleTapButton(page, name) {
@@ -37,6 +37,19 @@ test('does not skip the withdrawal warning after a double tap on Next', async ({
   await pressButton(page, 'Next');
   await doubleTapButton(page, 'Next');
   await expect(page.getByRole('button', { name: 'I understand' })).toBeVisible();
+});
+
+test('stays on Crisis after a double tap closes a self-harm result', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Tools', 'Assessments');
+  await pressButton(page, /PHQ-9/);
+  await pressButton(page, 'Start');
+  for (let itemNumber = 1; itemNumber <= 9; itemNumber++) {
+    await pressControl(page, 'radio', 'Several days');
+    await pressButton(page, itemNumber < 9 ? 'Next' : 'See my score');
+  }
+  await doubleTapButton(page, 'Close');
+  await expect(page.getByRole('heading', { name: 'Get help now' })).toBeVisible();
 });
 
 test('advances a skill by one step after a double tap', async ({ page }) => {
