@@ -23,7 +23,7 @@ function createInstance(encryptionKey: string): MMKV {
 }
 
 /** An empty file opens under any key, so termination between these steps is harmless. */
-function initialiseEmptyInstance(instance: MMKV, encryptionKey: string): void {
+function initializeEmptyInstance(instance: MMKV, encryptionKey: string): void {
   instance.encrypt(encryptionKey, ENCRYPTION_TYPE);
   instance.set(SENTINEL_KEY, true);
 }
@@ -56,7 +56,7 @@ export function createStorage(): StorageService {
     instance ??= createInstance(encryptionKey);
     if (!instance.isEncrypted) throw new Error(`MMKV instance ${INSTANCE_ID} is not encrypted`);
     const isEmpty = instance.byteSize <= PLACEHOLDER_BYTE_COUNT;
-    if (isEmpty) initialiseEmptyInstance(instance, encryptionKey);
+    if (isEmpty) initializeEmptyInstance(instance, encryptionKey);
     if (!instance.contains(SENTINEL_KEY)) throw new StorageOpenError('undecryptable');
     return instance;
   }
@@ -75,7 +75,7 @@ export function createStorage(): StorageService {
       if (instance) {
         instance.clearAll();
         if (instance.length > 0) throw new Error(`clearAll left ${instance.length} keys`);
-        initialiseEmptyInstance(instance, createEncryptionKey());
+        initializeEmptyInstance(instance, createEncryptionKey());
       } else {
         deleteMMKV(INSTANCE_ID);
         if (existsMMKV(INSTANCE_ID)) throw new Error(`deleteMMKV left instance ${INSTANCE_ID}`);

@@ -21,7 +21,7 @@ export interface DateRange {
   endDate: string;
 }
 
-function serialiseDate(instant: Date): string {
+function serializeDate(instant: Date): string {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
 
@@ -57,11 +57,11 @@ export function getDayOfMonth(date: string): number {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return serialiseDate(addDaysToInstant(new UTCDate(date), dayCount));
+  return serializeDate(addDaysToInstant(new UTCDate(date), dayCount));
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  return getMonthKey(serialiseDate(addMonthsToInstant(new UTCDate(`${month}-01`), monthCount)));
+  return getMonthKey(serializeDate(addMonthsToInstant(new UTCDate(`${month}-01`), monthCount)));
 }
 
 /** Negative when `endDate` is before `startDate`. */
@@ -85,7 +85,7 @@ export function getConsecutiveDates(startDate: string, dayCount: number): string
 
 /** Returns the Monday on or before `date`, regardless of the device locale. */
 export function getWeekStart(date: string): string {
-  return serialiseDate(startOfISOWeek(new UTCDate(date)));
+  return serializeDate(startOfISOWeek(new UTCDate(date)));
 }
 
 /** Returns Monday to Sunday of the week that contains `date`. */

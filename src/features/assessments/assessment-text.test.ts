@@ -1,5 +1,5 @@
 import { buildTestResult } from '../../../test/rules/record-builders';
-import { describeComparison, summariseScores } from './assessment-text';
+import { describeComparison, summarizeScores } from './assessment-text';
 
 test.each([
   [0, 'similar', 'The same as last time', undefined],
@@ -22,7 +22,7 @@ test('summarises several scores by the first and the latest', () => {
     buildTestResult('gad7', '2026-12-17', 12),
     buildTestResult('gad7', '2027-01-14', 8),
   ];
-  expect(summariseScores(results)).toBe(
+  expect(summarizeScores(results)).toBe(
     '3 scores since 3 Dec 2026. The first was 17 and the latest is 8. Lower is better.',
   );
 });

@@ -34,7 +34,7 @@ export function describeComparison(
 }
 
 /** The chart's text summary. `results` is oldest first. */
-export function summariseScores(results: readonly AssessmentResult[]): string {
+export function summarizeScores(results: readonly AssessmentResult[]): string {
   const [first] = results;
   const latest = results.at(-1);
   if (!first || !latest) throw new RangeError('results must not be empty');

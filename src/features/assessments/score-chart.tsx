@@ -11,7 +11,7 @@ import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { spacing, typography } from '../../ui/tokens';
-import { summariseScores } from './assessment-text';
+import { summarizeScores } from './assessment-text';
 import { calculateChartPoints, selectLabelledPoints, type ChartPoint } from './score-chart-layout';
 
 const PLOT_HEIGHT = 190;
@@ -147,7 +147,7 @@ export function ScoreChart({
         <DateAxis points={width > 0 ? points : []} />
       </View>
       <Text variant="secondary" color="textMuted">
-        {summariseScores(results)}
+        {summarizeScores(results)}
       </Text>
     </Card>
   );
