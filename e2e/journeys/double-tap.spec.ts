@@ -1,19 +1,27 @@
 import { expect, test } from '@playwright/test';
 
+import { saveChallenge } from '../../src/store/actions/challenges';
 import { openApp } from '../support/open-app';
 import { enterText, openTab, pressButton, pressControl } from '../support/user-actions';
 
 /** Taps the same position twice. The clock is paused so that a slow machine keeps the interval. */
-async function doubleTapButton(page, name) {
-  const button = page.getByRole('button', { name, exact: true });
-  await button.click({ trial: true });
-  const { x, y, width, height } = await button.boundingBox();
+async function doubleTapControl(page, control) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await page.mouse.click(x + width / 2, y + height / 2);
   await page.clock.runFor(200);
+  // CSS animations ignore the paused clock, and a fading sheet would absorb the second tap.
+  await page.evaluate(() =>
+    Promise.allSettled(document.getAnimations().map(({ finished }) => finished)),
+  );
   await page.mouse.click(x + width / 2, y + height / 2);
   await page.clock.runFor(1000);
   await page.clock.resume();
+}
+
+function doubleTapButton(page, name) {
+  return doubleTapControl(page, page.getByRole('button', { name, exact: true }));
 }
 
 test('shows the crisis numbers uncovered after a double tap on Get help', async ({ page }) => {
@@ -60,8 +68,10 @@ test('advances a skill by one step after a double tap', async ({ page }) => {
 });
 
 test('ticks a challenge once after a double tap', async ({ page }) => {
-  await openApp(page, { query: 'fixture=sample' });
-  const checkbox = page.getByRole('checkbox').first();
-  await checkbox.dblclick({ delay: 20 });
+  await openApp(page, {
+    seed: (store) => saveChallenge(store, { id: 'walk', title: 'Walk', targetDays: 7 }),
+  });
+  const checkbox = page.getByRole('checkbox');
+  await doubleTapControl(page, checkbox);
   await expect(checkbox).toBeChecked();
 });
