@@ -27,7 +27,7 @@ defineScene('settings', {
 });
 
 defineScene('settings-permissions-missing', {
-  profile: { nickname: 'Alexandria Montgomery-Whitford' },
+  profile: { nickname: 'A thirty character nickname ok' },
   query: 'notifications=denied&authentication=unavailable',
   async navigate(page) {
     await openSettings(page);
@@ -48,7 +48,7 @@ defineScene('settings-name-too-long', {
   profile,
   async navigate(page) {
     await openSettings(page, /^Name,/);
-    await enterText(page, 'First name or nickname', 'Alexandria Montgomery-Whitford Jr');
+    await enterText(page, 'First name or nickname', 'A thirty character nickname ok Jr');
   },
   expectedText: '30 characters or fewer',
 });

@@ -85,6 +85,8 @@ export function defineScene(name: string, { navigate, expectedText, ...options }
 
     for (const { display, colorScheme } of isSavingScreenshots ? ALL_VARIANTS : TEST_VARIANTS) {
       const variantName = `${display}-${colorScheme}`;
+      // Chromium drops the change event if a render reads the media query during the change.
+      await waitForStableLayout(page);
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(DISPLAYS[display].viewport);
       await waitForStableLayout(page);
