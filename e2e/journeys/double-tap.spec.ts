@@ -2,13 +2,15 @@ import { expect, test } from '@playwright/test';
 
 import { saveChallenge } from '../../src/store/actions/challenges';
 import { openApp } from '../support/open-app';
-import { enterText, openTab, pressButton, pressControl } from '../support/user-actions';
+import { openTab, pressButton, pressControl } from '../support/user-actions';
 
 /** Taps the same position twice. The clock is paused so that a slow machine keeps the interval. */
 async function doubleTapControl(page, control) {
   await control.click({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  // An opening sheet must have stopped moving before the position is read.
+  await page.clock.runFor(2000);
+  const { x, y, width, height } = await control.boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
   await page.clock.runFor(200);
   // CSS animations ignore the paused clock, and a fading sheet would absorb the second tap.
@@ -34,7 +36,7 @@ test('shows the crisis numbers uncovered after a double tap on Get help', async 
 test('stays on Today after a double tap on the mood sheet’s Save', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Awful');
-  await enterText(page, 'Note', 'A hard night');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
   await doubleTapButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Talk to someone' })).toBeVisible();
 });
