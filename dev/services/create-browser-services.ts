@@ -48,7 +48,7 @@ function createAuthentication(result: PreviewOptions['authentication']): Authent
   if (result) {
     authentication.result = result;
   } else {
-    authentication.authenticate = async (promptMessage) => {
+    authentication.authenticateUser = async (promptMessage) => {
       const message = 'A phone asks for your face, fingerprint or passcode here.';
       return (await showSystemPrompt(promptMessage, message)) ? 'success' : 'failure';
     };

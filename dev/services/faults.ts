@@ -37,11 +37,11 @@ function failOpenUntilErased(storage: StorageService, reason: StorageOpenFailure
 function failWritesAfterLaunch(storage: StorageService): StorageService {
   const hasInteracted = trackFirstInteraction();
   const keyValueStorage = storage.open();
-  function set(key: string, value: string): void {
+  function setValue(key: string, value: string): void {
     if (hasInteracted()) throw new Error(`simulated write failure for key ${key}`);
     keyValueStorage.set(key, value);
   }
-  return { ...storage, open: () => ({ ...keyValueStorage, set }) };
+  return { ...storage, open: () => ({ ...keyValueStorage, set: setValue }) };
 }
 
 /** The first interaction ends the fault, so that the error screen's buttons work. */

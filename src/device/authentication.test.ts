@@ -19,7 +19,7 @@ test.each([
 
 test('prompts at the weak level with the passcode fallback', async () => {
   authenticateAsync.mockResolvedValue({ success: true });
-  expect(await authentication.authenticate('Unlock')).toBe('success');
+  expect(await authentication.authenticateUser('Unlock')).toBe('success');
   expect(authenticateAsync).toHaveBeenLastCalledWith({
     promptMessage: 'Unlock',
     biometricsSecurityLevel: 'weak',
@@ -31,7 +31,7 @@ test.each(['not_enrolled', 'passcode_not_set'])(
   async (error) => {
     getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
     authenticateAsync.mockResolvedValue({ success: false, error });
-    expect(await authentication.authenticate('Unlock')).toBe('unavailable');
+    expect(await authentication.authenticateUser('Unlock')).toBe('unavailable');
   },
 );
 
@@ -40,12 +40,12 @@ test.each(['user_cancel', 'app_cancel', 'lockout', 'not_enrolled'])(
   async (error) => {
     getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
     authenticateAsync.mockResolvedValue({ success: false, error });
-    expect(await authentication.authenticate('Unlock')).toBe('failure');
+    expect(await authentication.authenticateUser('Unlock')).toBe('failure');
   },
 );
 
 test('maps a rejected prompt to failure', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
   authenticateAsync.mockRejectedValue(new Error('missing activity'));
-  expect(await authentication.authenticate('Unlock')).toBe('failure');
+  expect(await authentication.authenticateUser('Unlock')).toBe('failure');
 });

@@ -7,7 +7,7 @@ async function isAvailable(): Promise<boolean> {
   return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 }
 
-async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+async function authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
   // Android 9 and 10 do not support the passcode fallback at the `strong` level.
   const prompt = authenticateAsync({ promptMessage, biometricsSecurityLevel: 'weak' });
   // Android rejects, instead of resolving, when it has no activity.
@@ -17,4 +17,4 @@ async function authenticate(promptMessage: string): Promise<AuthenticationResult
   return (await isAvailable()) ? 'failure' : 'unavailable';
 }
 
-export const authentication: Authentication = { isAvailable, authenticate };
+export const authentication: Authentication = { isAvailable, authenticateUser };

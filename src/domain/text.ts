@@ -17,13 +17,13 @@ export function formatNumber(value: number): string {
   return NUMBER_FORMAT.format(value);
 }
 
-export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
   return count === 1 ? singular : plural;
 }
 
 /** "1 day" or "1,200 days" */
 export function formatCount(count: number, singular: string, plural?: string): string {
-  return `${formatNumber(count)} ${pluralize(count, singular, plural)}`;
+  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** Returns `undefined` for blank text, so that an optional field is not stored empty. */

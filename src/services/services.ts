@@ -65,7 +65,7 @@ export type AuthenticationResult = 'success' | 'failure' | 'unavailable';
 
 export interface Authentication {
   isAvailable(): Promise<boolean>;
-  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
 }
 
 export interface Display {

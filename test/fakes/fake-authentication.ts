@@ -2,7 +2,7 @@ import type { Authentication, AuthenticationResult } from '../../src/services/se
 import { createCallGate } from './call-gate';
 
 export interface FakeAuthentication extends Authentication {
-  /** What `authenticate` resolves to. `unavailable` also makes `isAvailable` false. */
+  /** What `authenticateUser` resolves to. `unavailable` also makes `isAvailable` false. */
   result: AuthenticationResult;
   promptMessages: string[];
   /** While set, both methods reject with it. */
@@ -21,7 +21,7 @@ export function createFakeAuthentication(): FakeAuthentication {
       if (authentication.error) throw authentication.error;
       return authentication.result !== 'unavailable';
     },
-    async authenticate(promptMessage) {
+    async authenticateUser(promptMessage) {
       authentication.promptMessages.push(promptMessage);
       await gate.waitUntilReleased();
       if (authentication.error) throw authentication.error;

@@ -21,7 +21,7 @@ const RETRY_INSTRUCTION = 'It’s still locked. Tap Unlock to try again.';
 /** Anyone who holds the phone can see this screen, so it must not mention recovery. */
 export function LockScreen(): ReactElement {
   const navigation = useNavigation();
-  const authenticate = useAuthentication();
+  const authenticateUser = useAuthentication();
   const { backgroundCause, unlock } = useAppLock();
   const [hasFailed, setHasFailed] = useState(false);
   useAnnouncement(hasFailed ? RETRY_INSTRUCTION : undefined);
@@ -29,7 +29,7 @@ export function LockScreen(): ReactElement {
   const [requestUnlock, isPromptOpen] = useExclusiveTask(async () => {
     setHasFailed(false);
     // `unavailable` also unlocks: removing the phone's screen lock must not lock the user out.
-    if ((await authenticate('Unlock Wellbeing')) === 'failure') setHasFailed(true);
+    if ((await authenticateUser('Unlock Wellbeing')) === 'failure') setHasFailed(true);
     else unlock();
   });
 

@@ -7,5 +7,5 @@ export function useAuthentication(): (promptMessage: string) => Promise<Authenti
   const { authentication } = useServices();
   const runExemptTask = useLockExemption();
   return (promptMessage) =>
-    runExemptTask(() => authentication.authenticate(promptMessage)).catch(() => 'failure');
+    runExemptTask(() => authentication.authenticateUser(promptMessage)).catch(() => 'failure');
 }

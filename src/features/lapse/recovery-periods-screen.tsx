@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { formatDateWithYear } from '../../domain/dates';
 import { countPeriodDays, countTotalRecoveryDays, getEndedPeriods } from '../../domain/recovery';
-import { formatCount, formatNumber, pluralize } from '../../domain/text';
+import { formatCount, formatNumber, pluralizeNoun } from '../../domain/text';
 import { updateProfile } from '../../store/actions/profile';
 import { useStore, useStoreState } from '../../store/store-context';
 import { Button } from '../../ui/button';
@@ -26,7 +26,7 @@ function CurrentCount({ dayCount }: { dayCount: number }): ReactElement {
     <Row accessible wrap gap="sm" align="baseline" style={{ rowGap: 0 }}>
       <Text variant="counter">{isFirstDay ? 'Today' : formatNumber(dayCount)}</Text>
       <Text variant="title">
-        {isFirstDay ? 'is where it starts' : `${pluralize(dayCount, 'day')} in recovery`}
+        {isFirstDay ? 'is where it starts' : `${pluralizeNoun(dayCount, 'day')} in recovery`}
       </Text>
     </Row>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { MilestoneDefinition } from '../../domain/milestones';
-import { pluralize } from '../../domain/text';
+import { pluralizeNoun } from '../../domain/text';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { colorsByScheme, moodColors } from '../../ui/tokens';
@@ -89,7 +89,7 @@ export function Rosette({ milestone, isEarned, size }: RosetteProps): ReactEleme
         maxFontSizeMultiplier={1}
         style={{ color: textColor, fontSize: unitSize, lineHeight: unitSize * 1.25 }}
       >
-        {pluralize(milestone.threshold, unit)}
+        {pluralizeNoun(milestone.threshold, unit)}
       </Text>
     </View>
   );

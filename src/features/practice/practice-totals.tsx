@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PracticeLog } from '../../domain/records';
-import { formatNumber, pluralize } from '../../domain/text';
+import { formatNumber, pluralizeNoun } from '../../domain/text';
 import { PictureCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -24,8 +24,8 @@ export function PracticeTotals({ logs }: { logs: readonly PracticeLog[] }): Reac
   return (
     <PictureCard illustration="harbour" pictureHeight={156}>
       <Row wrap>
-        <Total count={skillCount} label={`${pluralize(skillCount, 'skill')} practised`} />
-        <Total count={exerciseCount} label={`${pluralize(exerciseCount, 'exercise')} heard`} />
+        <Total count={skillCount} label={`${pluralizeNoun(skillCount, 'skill')} practised`} />
+        <Total count={exerciseCount} label={`${pluralizeNoun(exerciseCount, 'exercise')} heard`} />
       </Row>
     </PictureCard>
   );

@@ -16,7 +16,7 @@ export function AppLockSetting(): ReactElement {
   const store = useStore();
   const { authentication, haptics } = useServices();
   const { showToast } = useToast();
-  const authenticate = useAuthentication();
+  const authenticateUser = useAuthentication();
   const { isAppLockEnabled = false } = useStoreState().deviceSettings;
   const [hasScreenLock, setHasScreenLock] = useState(true);
 
@@ -33,7 +33,7 @@ export function AppLockSetting(): ReactElement {
   });
 
   const [changeSetting] = useExclusiveTask(async (isEnabled: boolean) => {
-    const result = await authenticate(isEnabled ? 'Turn on the lock' : 'Turn off the lock');
+    const result = await authenticateUser(isEnabled ? 'Turn on the lock' : 'Turn off the lock');
     setHasScreenLock(result !== 'unavailable');
     if (result === 'failure') {
       const message = `We couldn’t check it was you, so the lock is still ${isEnabled ? 'off' : 'on'}.`;

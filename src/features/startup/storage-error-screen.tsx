@@ -39,13 +39,13 @@ export function StorageErrorScreen({ failure, onRetry }: StorageErrorScreenProps
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function retry(): void {
+  function retryOpening(): void {
     if (!onRetry()) showToast({ message: 'It still won’t open.', isError: true });
   }
 
   const [startAgain] = useExclusiveTask(() => {
     setIsConfirming(false);
-    return eraseDeviceData(services).then(retry, () =>
+    return eraseDeviceData(services).then(retryOpening, () =>
       showToast({ message: 'That didn’t work. Restart your phone and try again.', isError: true }),
     );
   });
@@ -55,7 +55,7 @@ export function StorageErrorScreen({ failure, onRetry }: StorageErrorScreenProps
       exit="none"
       footer={
         <>
-          <Button label="Retry" onPress={retry} />
+          <Button label="Retry" onPress={retryOpening} />
           {/* Data of a newer version is intact, so deleting it is never the remedy. */}
           {failure !== 'newer_version' && (
             <TextButton label="Start again" color="danger" onPress={() => setIsConfirming(true)} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatNumber, pluralize } from '../../domain/text';
+import { formatNumber, pluralizeNoun } from '../../domain/text';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -11,7 +11,9 @@ export function RecoveryCounter({ dayCount }: { dayCount: number }): ReactElemen
   const navigation = useNavigation();
   const isFirstDay = dayCount === 0;
   const value = isFirstDay ? 'Today' : formatNumber(dayCount);
-  const caption = isFirstDay ? 'is where it starts' : `${pluralize(dayCount, 'day')} in recovery`;
+  const caption = isFirstDay
+    ? 'is where it starts'
+    : `${pluralizeNoun(dayCount, 'day')} in recovery`;
   return (
     <Touchable
       role="button"

@@ -24,7 +24,7 @@ interface SheetParts {
   titleRef?: Ref<View>;
   footer?: ReactNode;
   onFooterHeightChange: (height: number) => void;
-  close: () => void;
+  closeSheet: () => void;
 }
 
 // BottomSheet takes these parts as component types, so a context carries their props.
@@ -38,7 +38,7 @@ function useSheetParts(): SheetParts {
 
 export function SheetHeader(): ReactElement {
   const styles = useStyles();
-  const { title, subtitle, titleRef, close } = useSheetParts();
+  const { title, subtitle, titleRef, closeSheet } = useSheetParts();
   return (
     <Column style={[useGutterStyle(), styles.header]}>
       <View style={styles.grabber} />
@@ -56,7 +56,7 @@ export function SheetHeader(): ReactElement {
           )}
         </View>
         <HelpButton />
-        <IconButton icon={X} label="Close" background="surfaceMuted" onPress={close} />
+        <IconButton icon={X} label="Close" background="surfaceMuted" onPress={closeSheet} />
       </Row>
     </Column>
   );

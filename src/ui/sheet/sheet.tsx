@@ -74,7 +74,7 @@ function OpenSheet({
   const titleRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  function close(): void {
+  function closeSheet(): void {
     Keyboard.dismiss();
     sheetRef.current?.close();
   }
@@ -90,7 +90,7 @@ function OpenSheet({
   }
 
   useSheetRegistration();
-  useBackButton(close);
+  useBackButton(closeSheet);
   // A keyboard opened by the screen below would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -100,7 +100,7 @@ function OpenSheet({
     titleRef,
     footer,
     onFooterHeightChange: setFooterHeight,
-    close,
+    closeSheet,
   };
   return (
     <Animated.View
@@ -109,7 +109,7 @@ function OpenSheet({
       // View does not translate aria-modal on the phone.
       accessibilityViewIsModal
       aria-label={title}
-      onAccessibilityEscape={close}
+      onAccessibilityEscape={closeSheet}
       exiting={FadeOut.duration(durationMs.press)}
       style={StyleSheet.absoluteFill}
     >
